@@ -1,0 +1,10 @@
+export { decimalSchema, integerSchema, isDecimal, timestampSchema } from './fields';
+export {
+  applyChanges,
+  hasId,
+  removeDuplicateIds,
+  renumberPositions,
+  sortByPosition,
+  updateById,
+} from './lists';
+export { countCodePoints, foldCase } from './text';
