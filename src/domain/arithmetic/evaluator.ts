@@ -1,41 +1,56 @@
-import type { BinaryOperator, Instruction } from './parser';
+import { getPowerOfTen, parseInteger } from './integer';
+import type { BinaryOperator, Instruction, Literal } from './parser';
+import { enforceDigitLimit, ONE, type Rational } from './rational';
 import {
-  addRationals,
-  invertRational,
-  multiplyRationals,
-  negateRational,
-  raiseRational,
-  type Rational,
-} from './rational';
+  addReals,
+  extractRoot,
+  invertReal,
+  multiplyReals,
+  negateReal,
+  raiseReal,
+  type Real,
+} from './real';
+import { chargeWork } from './workLimit';
 
-const ONE: Rational = { numerator: 1n, denominator: 1n };
+/** Work units to parse and dispatch one instruction. */
+const INSTRUCTION_COST = 1;
 const ONE_PERCENT: Rational = { numerator: 1n, denominator: 100n };
 
-const OPERATIONS: Record<BinaryOperator, (left: Rational, right: Rational) => Rational> = {
-  add: addRationals,
-  subtract: (left, right) => addRationals(left, negateRational(right)),
-  addPercent: (left, right) => multiplyRationals(left, addRationals(ONE, right)),
-  subtractPercent: (left, right) => multiplyRationals(left, OPERATIONS.subtract(ONE, right)),
-  multiply: multiplyRationals,
-  divide: (left, right) => multiplyRationals(left, invertRational(right)),
-  percentOf: (left, right) => multiplyRationals(multiplyRationals(left, ONE_PERCENT), right),
-  power: (base, exponent) => raiseRational(base, exponent, 100n),
-  root: (index, radicand) => raiseRational(radicand, invertRational(index), 1000n),
+const BINARY_OPERATIONS: Record<BinaryOperator, (left: Real, right: Real) => Real> = {
+  add: addReals,
+  subtract: (left, right) => addReals(left, negateReal(right)),
+  addPercent: (total, rate) => multiplyReals(total, addReals(ONE, rate)),
+  subtractPercent: (total, rate) => multiplyReals(total, addReals(ONE, negateReal(rate))),
+  multiply: multiplyReals,
+  divide: (left, right) => multiplyReals(left, invertReal(right)),
+  percentOf: (left, right) => multiplyReals(multiplyReals(left, ONE_PERCENT), right),
+  power: raiseReal,
+  root: extractRoot,
 };
 
-export function evaluateInstructions(instructions: Instruction[]): Rational {
-  const stack: Rational[] = [];
-  const popOperand = (): Rational => stack.pop() ?? ONE;
+function evaluateLiteral({ digits, fractionLength }: Literal): Rational {
+  const numerator = parseInteger(digits);
+  return enforceDigitLimit({ numerator, denominator: getPowerOfTen(fractionLength) });
+}
+
+function popOperand(stack: Real[]): Real {
+  const operand = stack.pop();
+  if (!operand) throw new Error('instructions must be in valid postfix order');
+  return operand;
+}
+
+/** Runs the output of `parseExpression` on a stack machine. */
+export function evaluateInstructions(instructions: Instruction[]): Real {
+  chargeWork(instructions.length * INSTRUCTION_COST);
+  const stack: Real[] = [];
   for (const instruction of instructions) {
-    if (typeof instruction !== 'string') {
-      const denominator = 10n ** BigInt(instruction.fractionLength);
-      stack.push({ numerator: BigInt(instruction.digits), denominator });
-    } else if (instruction === 'negate') stack.push(negateRational(popOperand()));
-    else if (instruction === 'percent') stack.push(multiplyRationals(popOperand(), ONE_PERCENT));
+    if (typeof instruction !== 'string') stack.push(evaluateLiteral(instruction));
+    else if (instruction === 'negate') stack.push(negateReal(popOperand(stack)));
+    else if (instruction === 'percent') stack.push(multiplyReals(popOperand(stack), ONE_PERCENT));
     else {
-      const right = popOperand();
-      stack.push(OPERATIONS[instruction](popOperand(), right));
+      const right = popOperand(stack);
+      stack.push(BINARY_OPERATIONS[instruction](popOperand(stack), right));
     }
   }
-  return popOperand();
+  return popOperand(stack);
 }

@@ -1,94 +1,189 @@
+// Exact fractions. A greatest common divisor costs far more than the operation that it simplifies,
+// so fractions are reduced only where that is cheap, or where the digit limit would refuse them.
+import {
+  findCommonDivisor,
+  findSafeGcd,
+  isSafeInteger,
+  QUICK_SEARCH_WORK,
+  THOROUGH_SEARCH_WORK,
+} from './commonDivisor';
 import { ArithmeticError } from './errors';
+import {
+  addIntegers,
+  compareMagnitudes,
+  countDigits,
+  divideIntegers,
+  estimateLog10,
+  getMagnitude,
+  isNegative,
+  isOdd,
+  multiplyIntegers,
+  negateInteger,
+  raiseInteger,
+  shiftDigits,
+  type Integer,
+} from './integer';
 
 /** `denominator` is positive. The fraction need not be in lowest terms. */
 export interface Rational {
-  numerator: bigint;
-  denominator: bigint;
-  isApproximate?: boolean;
+  numerator: Integer;
+  denominator: Integer;
 }
 
-const ROOT_SCALE = 10n ** 100n;
-const getMagnitude = (value: bigint): bigint => (value < 0n ? -value : value);
+/** The limit on a denominator, and on the integer part of a value. */
+export const MAX_DIGIT_COUNT = 100_000;
+/** Leaves room for 50 fractional digits after the longest integer part. */
+const MAX_NUMERATOR_DIGIT_COUNT = MAX_DIGIT_COUNT + 50;
 
-export function negateRational(value: Rational): Rational {
-  return { ...value, numerator: -value.numerator };
+export const ONE: Rational = { numerator: 1n, denominator: 1n };
+
+function throwResultTooLarge(): never {
+  throw new ArithmeticError('resultTooLarge');
+}
+
+function isWithinDigitLimit({ numerator, denominator }: Rational): boolean {
+  if (typeof numerator === 'bigint' && typeof denominator === 'bigint') return true;
+  if (countDigits(denominator) > MAX_DIGIT_COUNT) return false;
+  const numeratorDigitCount = countDigits(numerator);
+  if (numeratorDigitCount <= MAX_DIGIT_COUNT) return true;
+  if (numeratorDigitCount > MAX_NUMERATOR_DIGIT_COUNT) return false;
+  return compareMagnitudes(numerator, shiftDigits(denominator, MAX_DIGIT_COUNT)) < 0;
+}
+
+/** Returns `value`, reduced if it is over the digit limit. Throws if it is then still over. */
+export function enforceDigitLimit(value: Rational): Rational {
+  if (isWithinDigitLimit(value)) return value;
+  const reduced = reduceRational(value);
+  return isWithinDigitLimit(reduced) ? reduced : throwResultTooLarge();
+}
+
+/** Whether the operands' lengths alone show that their product is over the digit limit. */
+function isProductTooLarge(left: Integer, right: Integer): boolean {
+  if (typeof left === 'bigint' && typeof right === 'bigint') return false;
+  return countDigits(left) + countDigits(right) - 1 > MAX_NUMERATOR_DIGIT_COUNT;
+}
+
+/** Reduces to lowest terms, unless finding the common divisor takes more than `maxWork`. */
+export function reduceRational(value: Rational, maxWork = THOROUGH_SEARCH_WORK): Rational {
+  if (value.denominator === 1n) return value;
+  const divisor = findCommonDivisor(value.numerator, value.denominator, maxWork);
+  return {
+    numerator: divideIntegers(value.numerator, divisor).quotient,
+    denominator: divideIntegers(value.denominator, divisor).quotient,
+  };
+}
+
+export function negateRational({ numerator, denominator }: Rational): Rational {
+  return { numerator: negateInteger(numerator), denominator };
+}
+
+export function invertRational({ numerator, denominator }: Rational): Rational {
+  if (numerator === 0n) throw new ArithmeticError('divisionByZero');
+  return {
+    numerator: isNegative(numerator) ? negateInteger(denominator) : denominator,
+    denominator: getMagnitude(numerator),
+  };
+}
+
+/** The ratio `left`/`right` of two denominators, reduced where that pays for itself. */
+function findDenominatorRatio(left: Integer, right: Integer): Rational {
+  if (isSafeInteger(left) && isSafeInteger(right)) {
+    const divisor = findSafeGcd(Number(left), Number(right));
+    return {
+      numerator: BigInt(Number(left) / divisor),
+      denominator: BigInt(Number(right) / divisor),
+    };
+  }
+  const ratio = { numerator: left, denominator: right };
+  // A short denominator adds few digits to a long one, so that division would cost more.
+  if (isSafeInteger(left) || isSafeInteger(right)) return ratio;
+  return reduceRational(ratio, QUICK_SEARCH_WORK);
+}
+
+/** Adds over a common denominator, given the denominators' ratio. Returns null if too large. */
+function tryAdd(left: Rational, right: Rational, denominatorRatio: Rational): Rational | null {
+  const { numerator: rightFactor, denominator: leftFactor } = denominatorRatio;
+  const isTooLarge =
+    isProductTooLarge(left.numerator, leftFactor) ||
+    isProductTooLarge(right.numerator, rightFactor) ||
+    isProductTooLarge(left.denominator, leftFactor);
+  if (isTooLarge) return null;
+  return {
+    numerator: addIntegers(
+      multiplyIntegers(left.numerator, leftFactor),
+      multiplyIntegers(right.numerator, rightFactor),
+    ),
+    denominator: multiplyIntegers(left.denominator, leftFactor),
+  };
+}
+
+function addReduced(left: Rational, right: Rational): Rational {
+  const ratio = reduceRational({ numerator: left.denominator, denominator: right.denominator });
+  return tryAdd(left, right, ratio) ?? throwResultTooLarge();
 }
 
 export function addRationals(left: Rational, right: Rational): Rational {
+  const { denominator } = left;
+  if (denominator === right.denominator) {
+    const numerator = addIntegers(left.numerator, right.numerator);
+    return enforceDigitLimit({ numerator, denominator });
+  }
+  const sum = tryAdd(left, right, findDenominatorRatio(denominator, right.denominator));
+  return enforceDigitLimit(sum ?? addReduced(reduceRational(left), reduceRational(right)));
+}
+
+/** Multiplies with no reduction. Returns null if the product is too large. */
+function tryMultiply(left: Rational, right: Rational): Rational | null {
+  const isTooLarge =
+    isProductTooLarge(left.numerator, right.numerator) ||
+    isProductTooLarge(left.denominator, right.denominator);
+  if (isTooLarge) return null;
   return {
-    numerator: left.numerator * right.denominator + right.numerator * left.denominator,
-    denominator: left.denominator * right.denominator,
-    isApproximate: left.isApproximate || right.isApproximate,
+    numerator: multiplyIntegers(left.numerator, right.numerator),
+    denominator: multiplyIntegers(left.denominator, right.denominator),
   };
+}
+
+/** Cancels each numerator against the other denominator, then, if need be, against its own. */
+function multiplyReduced(left: Rational, right: Rational): Rational {
+  const first = reduceRational({ numerator: left.numerator, denominator: right.denominator });
+  const second = reduceRational({ numerator: right.numerator, denominator: left.denominator });
+  return (
+    tryMultiply(first, second) ??
+    tryMultiply(
+      reduceRational({ numerator: first.numerator, denominator: second.denominator }),
+      reduceRational({ numerator: second.numerator, denominator: first.denominator }),
+    ) ??
+    throwResultTooLarge()
+  );
 }
 
 export function multiplyRationals(left: Rational, right: Rational): Rational {
-  return {
-    numerator: left.numerator * right.numerator,
-    denominator: left.denominator * right.denominator,
-    isApproximate: left.isApproximate || right.isApproximate,
-  };
+  return enforceDigitLimit(tryMultiply(left, right) ?? multiplyReduced(left, right));
 }
 
-export function invertRational(value: Rational): Rational {
-  if (value.numerator === 0n) throw new ArithmeticError('divisionByZero');
-  const numerator = value.numerator < 0n ? -value.denominator : value.denominator;
-  return { ...value, numerator, denominator: getMagnitude(value.numerator) };
-}
-
-function reduceRational(value: Rational): Rational {
-  let [divisor, remainder] = [value.denominator, getMagnitude(value.numerator)];
-  while (remainder !== 0n) [divisor, remainder] = [remainder, divisor % remainder];
-  return {
-    ...value,
-    numerator: value.numerator / divisor,
-    denominator: value.denominator / divisor,
-  };
-}
-
-function computeIntegerRoot(radicand: bigint, index: bigint): bigint {
-  let root = 0n;
-  for (let bit = BigInt(radicand.toString(2).length) / index; bit >= 0n; bit--) {
-    if ((root | (1n << bit)) ** index <= radicand) root |= 1n << bit;
+/** Raises to a positive `exponent` with no reduction. Returns null if the power is too large. */
+function tryRaise({ numerator, denominator }: Rational, exponent: Integer): Rational | null {
+  const magnitude = getMagnitude(numerator);
+  if (denominator === 1n && (magnitude === 0n || magnitude === 1n)) {
+    return { numerator: isOdd(exponent) ? numerator : magnitude, denominator };
   }
-  return root;
+  if (!isSafeInteger(exponent)) return null;
+  const largerTerm = compareMagnitudes(numerator, denominator) > 0 ? numerator : denominator;
+  if (estimateLog10(largerTerm) * Number(exponent) > MAX_NUMERATOR_DIGIT_COUNT) return null;
+  return {
+    numerator: raiseInteger(numerator, Number(exponent)),
+    denominator: raiseInteger(denominator, Number(exponent)),
+  };
 }
 
-export function raiseRational(base: Rational, exponent: Rational, maxIndex: bigint): Rational {
-  const { numerator: power, denominator: index } = reduceRational(exponent);
-  if (index > maxIndex) throw new ArithmeticError('exponentTooComplex');
-  const reduced = reduceRational(power < 0n ? invertRational(base) : base);
-  if (reduced.numerator < 0n && index % 2n === 0n) throw new ArithmeticError('notReal');
-  const digitCount = Math.log10(
-    Math.max(Math.abs(Number(reduced.numerator)), Number(reduced.denominator)),
+/** Computes `base`^`exponent` exactly, with 0^0 = 1. */
+export function raiseRational(base: Rational, exponent: Integer): Rational {
+  if (exponent === 0n) return ONE;
+  if (isNegative(exponent)) return raiseRational(invertRational(base), negateInteger(exponent));
+  return enforceDigitLimit(
+    tryRaise(reduceRational(base, QUICK_SEARCH_WORK), exponent) ??
+      tryRaise(reduceRational(base), exponent) ??
+      throwResultTooLarge(),
   );
-  if (digitCount * Math.abs(Number(power)) >= 100_000) throw new ArithmeticError('resultTooLarge');
-  const numerator = reduced.numerator ** getMagnitude(power);
-  const denominator = reduced.denominator ** getMagnitude(power);
-  if (index === 1n) return { ...reduced, numerator, denominator };
-  const radicand = getMagnitude(numerator) * denominator ** (index - 1n) * ROOT_SCALE ** index;
-  const root = computeIntegerRoot(radicand, index);
-  return {
-    numerator: numerator < 0n ? -root : root,
-    denominator: denominator * ROOT_SCALE,
-    isApproximate: base.isApproximate || root ** index !== radicand,
-  };
-}
-
-export function roundRational(
-  value: Rational,
-  maxFraction: number,
-): { decimal: string; isApproximate: boolean } {
-  const scaled = getMagnitude(value.numerator) * 10n ** BigInt(maxFraction);
-  const quotient = scaled / value.denominator;
-  const excess = 2n * (scaled % value.denominator) - value.denominator;
-  const rounded = excess > 0n || (excess === 0n && quotient % 2n === 1n) ? quotient + 1n : quotient;
-  const digits = rounded.toString().padStart(maxFraction + 1, '0');
-  const pointIndex = digits.length - maxFraction;
-  const fraction = digits.slice(pointIndex).replace(/0+$/, '');
-  const sign = value.numerator < 0n && rounded !== 0n ? '-' : '';
-  return {
-    decimal: sign + digits.slice(0, pointIndex) + (fraction && `.${fraction}`),
-    isApproximate: value.isApproximate === true || excess !== -value.denominator,
-  };
 }
