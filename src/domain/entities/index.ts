@@ -1,4 +1,4 @@
-export { decimalSchema, integerSchema, isDecimal, timestampSchema } from './fields';
+export { decimalSchema, integerSchema, isDecimal, isTimestamp, timestampSchema } from './fields';
 export {
   applyChanges,
   hasId,

@@ -1,7 +1,5 @@
-import * as v from 'valibot';
-
 import { MAX_EXPRESSION_LENGTH } from '../editor/editorState';
-import { decimalSchema, timestampSchema } from '../entities';
+import { isDecimal, isTimestamp } from '../entities';
 
 export const MAX_TAG_LENGTH = 60;
 
@@ -20,17 +18,23 @@ export interface HistoryRecord {
   readonly createdAt: string;
 }
 
-const historyRecordSchema: v.GenericSchema<HistoryRecord> = v.object({
-  id: v.string(),
-  screenId: v.nullable(v.string()),
-  screenName: v.nullable(v.string()),
-  expression: v.pipe(v.string(), v.maxLength(MAX_EXPRESSION_LENGTH)),
-  result: decimalSchema,
-  isApproximate: v.boolean(),
-  tag: v.nullable(v.string()),
-  createdAt: timestampSchema,
-});
+function isNullableString(value: unknown): boolean {
+  return value === null || typeof value === 'string';
+}
 
+/** Runs on up to 10,000 records at launch, where a valibot schema is several times slower. */
 export function isHistoryRecord(value: unknown): value is HistoryRecord {
-  return v.is(historyRecordSchema, value);
+  if (typeof value !== 'object' || value === null) return false;
+  const record: Partial<Record<keyof HistoryRecord, unknown>> = value;
+  return (
+    typeof record.id === 'string' &&
+    isNullableString(record.screenId) &&
+    isNullableString(record.screenName) &&
+    typeof record.expression === 'string' &&
+    record.expression.length <= MAX_EXPRESSION_LENGTH &&
+    isDecimal(record.result) &&
+    typeof record.isApproximate === 'boolean' &&
+    isNullableString(record.tag) &&
+    isTimestamp(record.createdAt)
+  );
 }

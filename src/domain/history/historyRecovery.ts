@@ -20,10 +20,28 @@ export function repairHistory(records: readonly HistoryRecord[]): readonly Histo
   return enforceHistoryLimits(uniqueRecords);
 }
 
-/** Returns the union of both lists. For an id in both, the one in `currentRecords` is kept. */
+/**
+ * Returns the union of two lists that are both newest first, in linear time. For an id in both, the
+ * record in `currentRecords` is kept.
+ */
 export function mergeHistory(
   otherRecords: readonly HistoryRecord[],
   currentRecords: readonly HistoryRecord[],
 ): readonly HistoryRecord[] {
-  return repairHistory(currentRecords.concat(otherRecords));
+  const currentIds = new Set(currentRecords.map(({ id }) => id));
+  const missingRecords = otherRecords.filter(({ id }) => !currentIds.has(id));
+  if (missingRecords.length === 0) return currentRecords;
+
+  const mergedRecords: HistoryRecord[] = [];
+  let missingIndex = 0;
+  for (const currentRecord of currentRecords) {
+    let missingRecord = missingRecords[missingIndex];
+    while (missingRecord && missingRecord.createdAt > currentRecord.createdAt) {
+      mergedRecords.push(missingRecord);
+      missingIndex += 1;
+      missingRecord = missingRecords[missingIndex];
+    }
+    mergedRecords.push(currentRecord);
+  }
+  return enforceHistoryLimits(mergedRecords.concat(missingRecords.slice(missingIndex)));
 }

@@ -1,6 +1,7 @@
 import { countCodePoints, hasId, updateById } from '../entities';
 import { enforceHistoryLimits } from './historyLimits';
 import { isHistoryRecord, MAX_TAG_LENGTH, type HistoryRecord } from './historyRecord';
+import { mergeHistory, repairHistory } from './historyRecovery';
 
 export type HistoryAction =
   | { type: 'add'; record: HistoryRecord }
@@ -8,21 +9,6 @@ export type HistoryAction =
   | { type: 'restore'; records: readonly HistoryRecord[] }
   | { type: 'setTag'; id: string; tag: string }
   | { type: 'clear' };
-
-/** Returns the index of the first record that is not newer than `createdAt`. */
-function findInsertionIndex(records: readonly HistoryRecord[], createdAt: string): number {
-  const index = records.findIndex((record) => record.createdAt <= createdAt);
-  return index === -1 ? records.length : index;
-}
-
-function insertRecord(
-  records: readonly HistoryRecord[],
-  record: HistoryRecord,
-): readonly HistoryRecord[] {
-  const updatedRecords = records.slice();
-  updatedRecords.splice(findInsertionIndex(records, record.createdAt), 0, record);
-  return updatedRecords;
-}
 
 function isSameCalculation(first: HistoryRecord, second: HistoryRecord): boolean {
   return (
@@ -40,22 +26,18 @@ function addRecord(
 
   // Distinct timestamps determine the position of a restored record, so a tie advances by 1 ms.
   let { createdAt } = record;
-  let index = findInsertionIndex(records, createdAt);
-  let previousRecord = records[index];
-  for (; records[index]?.createdAt === createdAt; index -= 1) {
-    previousRecord = records[index];
+  let index = records.findIndex((otherRecord) => otherRecord.createdAt <= createdAt);
+  if (index === -1) index = records.length;
+  while (records[index]?.createdAt === createdAt) {
     createdAt = new Date(Date.parse(createdAt) + 1).toISOString();
+    if (records[index - 1]?.createdAt === createdAt) index -= 1;
   }
 
+  const previousRecord = records[index];
   if (previousRecord && isSameCalculation(previousRecord, record)) return records;
-  return enforceHistoryLimits(insertRecord(records, { ...record, createdAt }));
-}
-
-function restoreRecord(
-  records: readonly HistoryRecord[],
-  record: HistoryRecord,
-): readonly HistoryRecord[] {
-  return hasId(records, record.id) ? records : insertRecord(records, record);
+  return enforceHistoryLimits(
+    records.slice(0, index).concat({ ...record, createdAt }, records.slice(index)),
+  );
 }
 
 export function reduceHistory(
@@ -68,7 +50,7 @@ export function reduceHistory(
     case 'delete':
       return hasId(records, action.id) ? records.filter(({ id }) => id !== action.id) : records;
     case 'restore':
-      return enforceHistoryLimits(action.records.reduce(restoreRecord, records));
+      return mergeHistory(repairHistory(action.records), records);
     case 'setTag': {
       const tag = action.tag.trim();
       if (countCodePoints(tag) > MAX_TAG_LENGTH) return records;

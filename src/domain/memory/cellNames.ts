@@ -3,7 +3,7 @@ import type { MemoryCell } from './memoryCell';
 
 export const MAX_CELL_NAME_LENGTH = 24;
 
-export type CellNameError = 'empty' | 'tooLong' | 'duplicate';
+type CellNameError = 'empty' | 'tooLong' | 'duplicate';
 
 export function findCellByName(cells: readonly MemoryCell[], name: string): MemoryCell | undefined {
   const foldedName = foldCase(name.normalize());

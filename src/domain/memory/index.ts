@@ -1,9 +1,4 @@
-export {
-  MAX_CELL_NAME_LENGTH,
-  suggestCellName,
-  validateCellName,
-  type CellNameError,
-} from './cellNames';
+export { MAX_CELL_NAME_LENGTH, suggestCellName, validateCellName } from './cellNames';
 export {
   createCell,
   getActiveCell,

@@ -1,5 +1,6 @@
 export {
   createDefaultSettings,
+  DEFAULT_MAX_FRACTION,
   isSettings,
   MAX_FRACTION_LIMIT,
   THEME_NAMES,

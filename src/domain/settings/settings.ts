@@ -4,7 +4,7 @@ import { integerSchema } from '../entities';
 
 export const THEME_NAMES = ['light', 'dark', 'contrast', 'sepia'] as const;
 export const MAX_FRACTION_LIMIT = 50;
-const DEFAULT_MAX_FRACTION = 20;
+export const DEFAULT_MAX_FRACTION = 20;
 
 export const settingsSchema = v.object({
   vibrate: v.boolean(),
