@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from './keyValueStorage';
 import { partitionItems, type StoredPart } from './partitionItems';
 import type { StoredList } from './readStoredList';
-import { formatPart, formatRoot, getCorruptCopyKey, getPartKey } from './storedFormat';
+import { formatRoot, getCorruptCopyKey, getPartKey } from './storedFormat';
 
 /** Replaces the stored list with `items`. Calls must not overlap. */
 export type ListWriter<Item> = (items: readonly Item[]) => Promise<void>;
@@ -17,8 +17,15 @@ export function createListWriter<Item>(
 ): ListWriter<Item> {
   const uncopiedCorruptTexts = new Map(storedList.corruptTexts);
   const existingPartNumbers = new Set(storedList.existingPartNumbers);
+  let { isAbsent } = storedList;
   let committedParts = storedList.intactParts;
   let firstUnusedPartNumber = storedList.lastPartNumber + 1;
+
+  /** Parts without a root are read as corrupt, so a root must exist before the first part. */
+  async function ensureRoot(): Promise<void> {
+    if (isAbsent) await storage.setItem(key, formatRoot('[]', []));
+    isAbsent = false;
+  }
 
   async function copyCorruptTexts(): Promise<void> {
     for (const [storageKey, text] of uncopiedCorruptTexts) {
@@ -32,9 +39,9 @@ export function createListWriter<Item>(
     const parts: StoredPart<Item>[] = [];
     let partNumber = firstUnusedPartNumber;
     for (const part of partition.parts) {
-      if ('itemTexts' in part) {
+      if ('text' in part) {
         existingPartNumbers.add(partNumber);
-        await storage.setItem(getPartKey(key, partNumber), formatPart(part.itemTexts));
+        await storage.setItem(getPartKey(key, partNumber), part.text);
         parts.push({ partNumber, items: part.items });
         partNumber += 1;
       } else {
@@ -45,7 +52,7 @@ export function createListWriter<Item>(
     // A rejected root write may still have taken effect, so its part numbers are never reused.
     firstUnusedPartNumber = partNumber;
     const partNumbers = parts.map((part) => part.partNumber);
-    await storage.setItem(key, formatRoot(partition.rootItemTexts, partNumbers));
+    await storage.setItem(key, formatRoot(partition.rootItemsText, partNumbers));
     committedParts = parts;
   }
 
@@ -59,6 +66,7 @@ export function createListWriter<Item>(
   }
 
   return async (items) => {
+    await ensureRoot();
     await copyCorruptTexts();
     await commitItems(items);
     await removeOrphanedParts();

@@ -1,8 +1,10 @@
+const EMPTY_PART_LENGTH = '[]'.length;
 const MAX_VALUE_BYTES = 500_000;
 /** One UTF-16 code unit takes at most 3 bytes in UTF-8. */
-const MAX_ITEM_LENGTH = Math.floor(MAX_VALUE_BYTES / 3) - '[]'.length;
+const MAX_ITEM_LENGTH = Math.floor(MAX_VALUE_BYTES / 3) - EMPTY_PART_LENGTH;
 /** In UTF-16 code units. It bounds the work of a write, which replaces only the changed parts. */
 const TARGET_PART_LENGTH = 64_000;
+const SEPARATOR_LENGTH = ','.length;
 
 export interface StoredPart<Item> {
   readonly partNumber: number;
@@ -11,12 +13,13 @@ export interface StoredPart<Item> {
 
 interface NewPart<Item> {
   readonly items: readonly Item[];
-  readonly itemTexts: readonly string[];
+  /** The JSON array of `items`. */
+  readonly text: string;
 }
 
 interface Partition<Item> {
-  /** The JSON of the leading items, which are stored in the root. */
-  readonly rootItemTexts: readonly string[];
+  /** The JSON array of the leading items, which are stored in the root. */
+  readonly rootItemsText: string;
   readonly parts: readonly (StoredPart<Item> | NewPart<Item>)[];
 }
 
@@ -28,29 +31,25 @@ function serializeItem(item: unknown): string {
   return text;
 }
 
-function getLength(itemTexts: readonly string[]): number {
-  return itemTexts.reduce((length, text) => length + text.length + ','.length, 0);
-}
-
 /** Fills parts from the end, so that the incomplete part is the first, where the history grows. */
 function createParts<Item>(items: readonly Item[]): NewPart<Item>[] {
   const itemTexts = items.map(serializeItem);
   const parts: NewPart<Item>[] = [];
   let endIndex = items.length;
-  let partLength = 0;
+  let partLength = EMPTY_PART_LENGTH;
 
   function closePart(startIndex: number): void {
     if (startIndex === endIndex) return;
     parts.unshift({
       items: items.slice(startIndex, endIndex),
-      itemTexts: itemTexts.slice(startIndex, endIndex),
+      text: `[${itemTexts.slice(startIndex, endIndex).join(',')}]`,
     });
     endIndex = startIndex;
-    partLength = 0;
+    partLength = EMPTY_PART_LENGTH;
   }
 
   for (let index = items.length - 1; index >= 0; index -= 1) {
-    const itemLength = getLength(itemTexts.slice(index, index + 1));
+    const itemLength = (itemTexts[index] ?? '').length + SEPARATOR_LENGTH;
     if (partLength + itemLength > TARGET_PART_LENGTH) closePart(index + 1);
     partLength += itemLength;
   }
@@ -83,9 +82,7 @@ export function partitionItems<Item>(
   parts.push(...createParts(items.slice(unassignedIndex)));
 
   const [firstPart, ...otherParts] = parts;
-  return firstPart &&
-    'itemTexts' in firstPart &&
-    getLength(firstPart.itemTexts) <= TARGET_PART_LENGTH
-    ? { rootItemTexts: firstPart.itemTexts, parts: otherParts }
-    : { rootItemTexts: [], parts };
+  return firstPart && 'text' in firstPart && firstPart.text.length <= TARGET_PART_LENGTH
+    ? { rootItemsText: firstPart.text, parts: otherParts }
+    : { rootItemsText: '[]', parts };
 }

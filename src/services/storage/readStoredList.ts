@@ -18,6 +18,8 @@ export interface StoredList<Item> {
   readonly lastPartNumber: number;
   /** The text of each root or part that is unparsable or holds an invalid item, by storage key. */
   readonly corruptTexts: ReadonlyMap<string, string>;
+  /** Whether the key has neither a root nor a part. */
+  readonly isAbsent: boolean;
   /** Whether a text is corrupt or missing. */
   readonly isCorrupt: boolean;
 }
@@ -72,6 +74,7 @@ export async function readStoredList<Item>(
     existingPartNumbers,
     lastPartNumber: Math.max(0, ...existingPartNumbers, ...partNumbers),
     corruptTexts,
+    isAbsent: rootText === null && partNumbers.length === 0,
     isCorrupt: isRootMissing || corruptTexts.size > 0 || intactParts.length < partNumbers.length,
   };
 }

@@ -8,7 +8,7 @@ const arraySchema = v.custom<readonly unknown[]>(Array.isArray);
 const rootSchema = v.object({
   version: v.literal(FORMAT_VERSION),
   items: arraySchema,
-  parts: v.array(v.number()),
+  parts: v.array(v.pipe(v.number(), v.safeInteger())),
 });
 
 /** The list is `items` followed by the items of each part in `parts`. */
@@ -57,11 +57,7 @@ export function parsePart(text: string): readonly unknown[] | null {
   return v.is(arraySchema, value) ? value : null;
 }
 
-export function formatPart(itemTexts: readonly string[]): string {
-  return `[${itemTexts.join(',')}]`;
-}
-
-export function formatRoot(itemTexts: readonly string[], partNumbers: readonly number[]): string {
-  const parts = JSON.stringify(partNumbers);
-  return `{"version":${FORMAT_VERSION},"items":${formatPart(itemTexts)},"parts":${parts}}`;
+/** `itemsText` is a JSON array. */
+export function formatRoot(itemsText: string, partNumbers: readonly number[]): string {
+  return `{"version":${FORMAT_VERSION},"items":${itemsText},"parts":[${partNumbers.join(',')}]}`;
 }
