@@ -1,3 +1,3 @@
 export type { KeyValueStorage } from './keyValueStorage';
 export { loadAppStores, type AppStores } from './loadAppStores';
-export type { StorageNotice, Store } from './loadPersistentStore';
+export type { Store } from './loadPersistentStore';
