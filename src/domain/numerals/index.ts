@@ -1,0 +1,4 @@
+export { containsDate } from './containsDate';
+export { normalizeNumerals } from './normalizeNumerals';
+export { readWrittenNumber } from './readWrittenNumber';
+export type { DecimalSeparator } from './readWrittenNumber';

@@ -1,0 +1,365 @@
+import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+function createNumbers(): NumberTable {
+  const teens = {
+    10: 'zehn',
+    11: 'elf',
+    12: 'zw(ö|oe)lf',
+    13: 'dreizehn',
+    14: 'vierzehn',
+    15: 'f(ü|ue)nfzehn|fuffzehn',
+    16: 'sechzehn',
+    17: 'siebzehn',
+    18: 'achtzehn',
+    19: 'neunzehn',
+  };
+  const tens = {
+    20: 'zwanzig',
+    30: 'dreißig',
+    40: 'vierzig',
+    50: 'f(ü|ue)nfzig|fuffzig',
+    60: 'sechzig',
+    70: 'siebzig',
+    80: 'achtzig',
+    90: 'neunzig',
+  };
+  // The stems to which -e (dritte) and -el (Drittel) attach.
+  const stemsFromThree = mergeForms(
+    { 3: 'dritt', 4: 'viert', 5: 'f(ü|ue)nft', 6: 'sechst', 7: 'sieb[en]t', 8: 'acht', 9: 'neunt' },
+    appendEndings(teens, 't'),
+    appendEndings(mergeForms(tens, { 100: 'hundert', 1000: 'tausend' }), 'st'),
+  );
+  const denominators = appendEndings(
+    mergeForms(stemsFromThree, { 1e4: 'zehntausendst', 1e6: 'millionst' }),
+    'el[n|s]',
+  );
+  return {
+    cardinals: mergeForms(teens, tens, {
+      0: 'null',
+      1: 'ein[s|e|er|en|em|es]',
+      1.5: 'anderthalb',
+      2: 'zwei|zwo',
+      3: 'drei',
+      4: 'vier',
+      5: 'f(ü|ue)nf',
+      6: 'sechs',
+      7: 'sieben',
+      8: 'acht',
+      9: 'neun',
+    }),
+    scales: {
+      100: 'hundert',
+      1000: 'tausend|tsd',
+      1e6: 'million[en]|mio',
+      1e9: 'milliarde[n]|mrd',
+      1e12: 'billion[en]',
+      1e15: 'billiarde[n]',
+      1e18: 'trillion[en]',
+    },
+    tensOrder: 'unitsFirst',
+    tensJoiners: 'und',
+    scaleJoiners: 'und',
+    decimalPoints: 'komma|punkt',
+    negativeSigns: 'minus|negativ[e]',
+    ordinals: appendEndings(
+      mergeForms(stemsFromThree, { 0: 'nullt', 1: 'erst', 2: 'zweit|zwot' }),
+      'e[n|r|m|s]',
+    ),
+    ordinalSuffixes: '[s]te[n|r]',
+    denominators: mergeForms(denominators, { 2: 'halb[e|es|en|er|em]|hälfte[n]' }),
+    fractions: {
+      '1/2': 'halb[e|es|en|er]|hälfte',
+      ...Object.fromEntries(
+        Object.entries(denominators).map(([value, forms]) => [`1/${value}`, forms]),
+      ),
+    },
+    mixedNumberJoiners: 'und|ganze [und]',
+    offsetsAfter: {
+      '1/2': 'einhalb',
+      '1/4': 'einviertel',
+      '3/4': 'dreiviertel',
+      '1/3': 'eindrittel',
+      '2/3': 'zweidrittel',
+    },
+  };
+}
+
+function createTerms(): PatternsByFormula {
+  const of = '(aus|von|der|des)';
+  const numbers = '[[den|der] [beiden|zwei|drei] zahlen]';
+  const tax =
+    '(mehrwertsteuer|mwst|umsatzsteuer|steuer[n]|trinkgeld|aufschlag|zuschlag|aufpreis|zinsen)';
+  const discount = '(rabatt|nachlass|skonto|ermäßigung|abzug|abschlag|preisnachlass)';
+  return {
+    'a^2': ['{a} [zum|im|ins] quadrat', '{a} quadriert', `quadrat[zahl] ${of} {a}`],
+    'a^3': ['{a} [zum|im] kubik', '{a} kubiert', `(kubus|kubikzahl) ${of} {a}`],
+    'a^b': [
+      '{a} (hoch|potenziert mit|zur potenz [von]|[mit dem] exponent[en]) {b}',
+      '{a} (zur|in der|in die|hoch) {b:ordinal} [potenz] [erhoben]',
+      `{b:ordinal} potenz ${of} {a}`,
+    ],
+    '√a': `[quadrat]wurzel [${of}] {a}`,
+    '3√a': `(kubik|kubische)wurzel [${of}] {a}`,
+    'b√a': [`{b:ordinal} wurzel [${of}] {a}`, `wurzel {b:ordinal} grades ${of} {a}`],
+    'a%': '{a} (prozent[e|en]|vom hundert)',
+    'a÷1000': '{a} promille',
+    'a×b': [
+      `{a:percent} [${tax}] (von|vom|aus|der|des) {b}`,
+      `{a:percent} ${tax} (auf|bei) {b}`,
+      '{a:fraction} (von|vom|aus|der|des) {b}',
+      `{a:number} -fache[s|n] ${of} {b}`,
+      `produkt ${of} ${numbers} {a:expression} (und|mit) {b}`,
+    ],
+    'a÷1000×b': '{a} promille von {b}',
+    'a+b': [
+      `summe ${of} ${numbers} {a:expression} und {b}`,
+      '{b} mehr als {a}',
+      '{b:percent} (aufschlag|zuschlag) auf {a}',
+      `{a} mit {b:percent} ${tax}`,
+    ],
+    'a−b': [
+      `(differenz|unterschied) (zwischen|von|aus|der) ${numbers} {a:expression} (und|minus) {b}`,
+      '{b} weniger als {a}',
+      `{b:percent} ${discount} (auf|von|bei) {a}`,
+      `{a} [mit|bei|nach|minus|abzüglich|weniger] {b:percent} ${discount}`,
+      '{a} (nach abzug|mit einem rabatt) von {b}',
+    ],
+    'a÷b': `(quotient[en]|verhältnis) ${of} {a:expression} (und|zu|durch) {b}`,
+    a: [
+      `(summe|gesamtsumme) [${of}] ${numbers} {a:sum}`,
+      `produkt [${of}] ${numbers} {a:product}`,
+      `{a:percent} ${tax}`,
+    ],
+    '(a+b)÷2': `(durchschnitt|mittelwert) ${of} {a} und {b}`,
+    'a÷2': '{a} halbiert',
+    'a×2': [`doppelte[s|n] ${of} {a}`, 'doppelt so viel wie {a}', '{a} verdoppelt'],
+    'a×3': '{a} verdreifacht',
+    'a×12': '{a:number} dutzend',
+    '1÷a': `kehrwert ${of} {a}`,
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  const conjugate = (stems: string): string =>
+    `${groupForms(stems)}[e|en|t|st] [sie|du|man|ich|wir] [mir|mal|bitte|doch|bitte mal|mir mal|mir bitte]`;
+  const final = (stems: string): string => `[zu]${groupForms(stems)}(e|en|t|st)`;
+  const it = '(es|das|dies|das ganze|alles|[das] ergebnis)';
+  const add = conjugate('addier|summier');
+  const subtract = conjugate('subtrahier');
+  const multiply = conjugate('multiplizier|vervielfach');
+  const divide = conjugate('teil|dividier');
+  const pull = conjugate('zieh|nimm|nehm|rechn');
+  const count = conjugate('zähl|rechn|füg|gib|schlag|leg|nimm|pack');
+  const increase = 'erhöh|vermehr|steiger|vergrößer';
+  const decrease = 'verringer|verminder|reduzier|senk|verkleiner|kürz';
+  const onto = '(dazu|hinzu|drauf|darauf|auf|obendrauf)';
+  const added = `(${final('addier|summier')}|${onto}${final('zähl|rechn|rechne|füg|addier|schlag|nehm')}|dazugib[s]t|aufschläg[s]t|draufschläg[s]t)`;
+  const summed = `(${final('addier|summier')}|zusammen[${final('zähl|rechn|rechne|addier')}])`;
+  const subtracted = `(${final('subtrahier')}|ab${final('zieh')}|weg${final('nehm')}|abgezogen|wegnimm[s]t)`;
+  const multiplied = `(${final('multiplizier')}|mal${final('nehm')}|malnimm[s]t)`;
+  const divided = `(${final('teil|dividier')}|auf${final('teil')}|geteilt)`;
+  return {
+    'a+b': [
+      `${add} {a} (und|mit) {b} [zusammen|miteinander]`,
+      `${add} {b} (zu|auf) {a} [${onto}]`,
+      `${add} (zu|auf) {a} [noch] {b} [${onto}]`,
+      `${add} [dazu|darauf] [noch] {b} [${onto}]`,
+      `${count} {b} (zu|auf) {a} ${onto}`,
+      `${count} (zu|auf) {a} [noch] {b} ${onto}`,
+      `${count} [noch] {b} ${onto}`,
+      `${count} {a} (und|mit) {b} zusammen`,
+      `${conjugate(increase)} {a} um {b}`,
+      `${conjugate(increase)} [${it}] um {b}`,
+      `{a} (und|mit) {b} [miteinander] ${summed}`,
+      `{b} (zu|auf) {a} (${added}|${onto})`,
+      `(zu|auf) {a} [noch] {b} (${added}|${onto})`,
+      `[dazu] [noch] {b} (${added}|${onto})`,
+      `{a} um {b} (${final(increase)}|steiger[n]|vergrößern)`,
+      `[${it}] um {b} ${final(increase)}`,
+      `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b}`,
+      '(was|wieviel) (ist|sind|macht|ergibt|gibt) {a:number} und {b:number}',
+    ],
+    'a−b': [
+      `${subtract} {b} von {a}`,
+      `${subtract} von {a} {b}`,
+      `${subtract} [davon] [noch] {b} [davon]`,
+      `${pull} {b} von {a} (ab|weg|runter)`,
+      `${pull} von {a} {b} (ab|weg|runter)`,
+      `${pull} [davon] [noch] {b} [davon] (ab|weg|runter)`,
+      `${conjugate(decrease)} {a} um {b}`,
+      `${conjugate(decrease)} [${it}] um {b}`,
+      `{b} von {a} (${subtracted}|weg)`,
+      `von {a} [noch] {b} ${subtracted}`,
+      `[davon] [noch] {b} [davon] ${subtracted}`,
+      '{b} abgezogen von {a}',
+      `{a} um {b} (${final(decrease)}|verringern|vermindern|gesenkt|gekürzt)`,
+      `[${it}] um {b} (${final(decrease)}|verringern|vermindern)`,
+      '{a} (verringert|vermindert|reduziert|gesenkt) um {b}',
+    ],
+    'a×b': [
+      `${multiply} {a} mit {b}`,
+      `${multiply} [${it}] mit {b}`,
+      `${conjugate('nimm|nehm')} {a} mit {b} mal`,
+      `${conjugate('nimm|nehm')} ${it} mal {b}`,
+      `{a} (mit|und) {b} [miteinander] (${multiplied}|malgenommen)`,
+      `[${it}] mit {b} ${multiplied}`,
+      'davon {b:percent}|{b:percent} davon|davon {b:fraction}|{b:fraction} davon',
+    ],
+    'a÷b': [
+      `${divide} {a} (durch|mit) {b}`,
+      `${divide} {a} (auf|unter) {b} [personen|leute[n]] [auf]`,
+      `${divide} {a} in {b} [gleiche] teile [auf]`,
+      `${divide} [${it}] durch {b}`,
+      `{a} (durch|mit) {b} ${divided}`,
+      `{a} (auf|unter) {b} [personen|leute[n]] ${divided}`,
+      `[${it}] durch {b} ${divided}`,
+      'wie oft (passt|geht|steckt) {b} in {a} [rein|hinein]',
+      'wie oft {b} in {a} (passt|geht|reinpasst|hineinpasst)',
+      'wie oft ist {b} in {a} enthalten',
+    ],
+    a: [
+      `${add} {a:sum} [zusammen]`,
+      `${count} {a:sum} zusammen`,
+      `{a:sum} [für mich|bitte|miteinander] ${summed}`,
+      `${multiply} {a:product} [miteinander]`,
+      `{a:product} [für mich|bitte|miteinander] ${multiplied}`,
+    ],
+    'a^b': [
+      `${conjugate('potenzier')} {a} mit {b}`,
+      `{a} mit {b} ${final('potenzier')}`,
+      `${conjugate('erheb')} {a} (zur|in die) {b:ordinal} potenz`,
+    ],
+    'a^2': [
+      `${conjugate('quadrier')} {a}`,
+      `${conjugate('quadrier')} [${it}]`,
+      `{a} ${final('quadrier')}`,
+    ],
+    '√a': '[zieh[e]] [daraus|davon] [die] [quadrat]wurzel [daraus|davon] [ziehen]',
+    'a÷2': [
+      `${conjugate('halbier')} {a}`,
+      `${conjugate('halbier')} [${it}]`,
+      `{a} ${final('halbier')}`,
+    ],
+    'a×2': [
+      `${conjugate('verdoppel|verdoppl')} {a}`,
+      `${conjugate('verdoppel|verdoppl')} [${it}]`,
+      '{a} verdoppel(n|st|e)',
+      'das doppelte [davon]|verdoppeln',
+    ],
+    'a×3': [
+      `${conjugate('verdreifach')} {a}`,
+      `${conjugate('verdreifach')} [${it}]`,
+      `{a} ${final('verdreifach')}`,
+    ],
+    'a×4': [`${conjugate('vervierfach')} {a}`, `{a} ${final('vervierfach')}`],
+    'a÷b×100': 'wieviel prozent (sind|ist) {a} von {b}|wieviel prozent von {b} (sind|ist) {a}',
+  };
+}
+
+export function createGermanTable(): WordTable {
+  const answer = '[das|die|der|den] (ergebnis|antwort|lösung|resultat|wert)';
+  const calculate = '[aus|be|er|nach|vor][zu]rechn(e|en|est|et)';
+  return {
+    decimalSeparator: 'comma',
+    numbers: createNumbers(),
+    operators: {
+      add: 'plus|zuzüglich|zzgl|addiert (mit|zu)|und dazu',
+      subtract: 'minus|weniger|abzüglich|abzgl',
+      multiply: '-mal|multipliziert [mit]|malgenommen mit',
+      divide: '[geteilt|dividiert|gebrochen] durch|geteilt|dividiert|(aufgeteilt|verteilt) auf',
+    },
+    openParentheses: 'klammer auf|(offene|öffnende|öffne [die]|in) klammer[n]|klammer öffnen',
+    closeParentheses:
+      'klammer zu|(geschlossene|schließende|schließe [die]) klammer|klammer (schließen|geschlossen)',
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors:
+      'und|dann|danach|anschließend|jetzt|nun|noch|das|das ganze|alles [zusammen]|das ergebnis|zum schluss',
+    listJoiners: 'und',
+    articles: 'der|die|das|den|dem|des|[der|die] zahl',
+    currencies: { '€': 'euro[s]|eur', $: 'dollar[s]', CHF: 'franken|chf' },
+    leadIns: [
+      'hey|hallo|hi|ok[ay]|also|na|so|äh[m]|und|jetzt|nun|bitte|danke|kurz|schnell|eben|einfach|doch|denn|noch [mal|einmal]|einmal',
+      'eigentlich|genau|ungefähr|etwa|rechner|taschenrechner|sayquals|entschuldigung|[eine|kurze|eine kurze] frage|gern[e]',
+      'was|wieviel[e]|wie|wie (groß|hoch)|welche[s|r|n] [zahl]',
+      '(was|wieviel) [genau] (ist|sind|war|waren|wäre[n]|macht|machen|ergibt|ergeben|gibt|geben|beträgt) [denn|eigentlich] [mal]',
+      'ist|sind|lautet|beträgt|ergibt|macht|bleibt|bleiben|verbleibt|verbleiben|übrig|kommt|[he]raus|dabei|bei|bekomm(e|t|st)|krieg(e|t|st)|erhalte|erhält[st]|hab[e]|es|das',
+      'wenn|nachdem|falls|ich|du|man|wir|sie|mir|uns|für mich',
+      '(kannst|könntest|würdest|können|könnten|würden|weißt|wissen) (du|sie) [mir|uns] [bitte] [mal]|kann[st]|muss|müsste|soll',
+      '(sag[e|en]|verrat[e|en]|nenn[e|en]|zeig[e|en]|gib|geben|hilf|helfen) [sie] [mir|uns] [bitte|doch] [mal]',
+      '([be|er]rechne[n|t|st]|ausrechnen|lös[e|en]|bestimm[e|en]|ermittle|ermitteln|finde|bilde|zieh[e]|nimm) [sie] [mir] [bitte|doch] [mal] [aus]',
+      'möchte|will|würde|wüsste|brauche|bräuchte|wissen|frage mich|mich (interessiert|würde interessieren)|hätte|lass uns',
+      `${answer} [von|für|auf|zu|aus|der]|[be]antworte [auf]`,
+      '[die|der|diese|dieser|folgende] (gleichung|aufgabe|rechnung|rechenaufgabe)|folgendes',
+    ],
+    closings: [
+      'bitte|danke [schön|dir|sehr]|vielen dank|für (mich|uns)|genau|ungefähr|eigentlich|insgesamt|denn|noch mal|schnell|kurz',
+      'ist|sind|gleich|ergibt|ergeben|macht|machen|gibt|beträgt|lautet|wird|das|was|wieviel|[he]raus|[he]rauskommt|kommt',
+      `${calculate}|aus|lösen|sagen|nennen|verraten|bestimmen|ermitteln|ziehen|wissen|helfen|bilden|übrig|bleibt`,
+      answer,
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 mal 7', expression: '12×7' },
+      { category: 'basic', transcript: 'ziehe 18 von 250 ab', expression: '250−18' },
+      {
+        category: 'basic',
+        transcript: 'was ist 3 Millionen geteilt durch 12',
+        expression: '3000000÷12',
+      },
+      { category: 'decimal', transcript: '19 Komma 9 mal 3 plus 5', expression: '19.9×3+5' },
+      { category: 'percent', transcript: '15 Prozent von 60', expression: '15%×60' },
+      { category: 'percent', transcript: '200 plus 19 Prozent', expression: '200+19%' },
+      { category: 'percent', transcript: '25 Prozent Rabatt auf 60', expression: '60−25%' },
+      { category: 'power', transcript: '9 zum Quadrat', expression: '9^2' },
+      { category: 'power', transcript: '2 hoch 16', expression: '2^16' },
+      { category: 'root', transcript: 'Wurzel aus 169', expression: '√169' },
+      { category: 'root', transcript: 'die dritte Wurzel aus 64', expression: '3√64' },
+      { category: 'fraction', transcript: 'zwei Drittel von 90', expression: '2÷3×90' },
+      { category: 'fraction', transcript: 'anderthalb mal 8', expression: '1.5×8' },
+      {
+        category: 'parentheses',
+        transcript: 'Klammer auf 4 plus 5 Klammer zu mal 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'continuation', transcript: 'mal 4', expression: '×4' },
+      { category: 'continuation', transcript: 'teile das durch 2', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'plus',
+      'minus',
+      'mal',
+      'geteilt durch',
+      'durch',
+      'multipliziert mit',
+      'dividiert durch',
+      'Komma',
+      'Prozent',
+      'Prozent von',
+      'Rabatt',
+      'zuzüglich',
+      'abzüglich',
+      'hoch',
+      'zum Quadrat',
+      'Wurzel aus',
+      'Quadratwurzel',
+      'Kubikwurzel',
+      'Klammer auf',
+      'Klammer zu',
+      'addiere',
+      'subtrahiere',
+      'multipliziere',
+      'teile',
+      'die Hälfte von',
+      'das Doppelte von',
+      'Drittel',
+      'Viertel',
+    ],
+    speech: {
+      negative: 'minus {value}',
+      approximate: 'ungefähr {value}',
+      decimal: '{integer} Komma {fraction}',
+      longNumber: 'eine Zahl mit {count} Stellen, beginnend mit {digits}',
+    },
+  };
+}

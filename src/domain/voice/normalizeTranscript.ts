@@ -1,0 +1,64 @@
+import { evaluateExpression } from '../arithmetic';
+import { containsDate } from '../numerals';
+import { foldLetters, foldSeparators } from './lexicon/foldText';
+import { TokenLattice } from './lexicon/tokenize';
+import { loadGrammar } from './loadLanguage';
+import { parseCalculation } from './phrases/calculationParser';
+import { LAST_RESULT } from './phrases/expression';
+
+const MAX_TRANSCRIPT_LENGTH = 5000;
+const COMPARISON_FRACTION_DIGITS = 30;
+const CLOCK_TIME = /(?:^|\D)(?:[01]?\d|2[0-4]):[0-5]\d(?!\d)/;
+// Recognizers format seven spoken digits as a telephone number, so the hyphen may not be a minus.
+const TELEPHONE_NUMBER = /(?:^|[^\d.,])\d{3}-\d{4}(?![.,]?\d)/;
+
+function hasSeveralCurrencies(lattice: TokenLattice): boolean {
+  const currencies = new Set<string>();
+  let coveredEnd = 0;
+  for (const start of lattice.startIndexes) {
+    if (start < coveredEnd || (start > 0 && !lattice.isBoundary(start))) continue;
+    const tokens = lattice.getTokens(start);
+    const longest = tokens[tokens.length - 1];
+    if (longest === undefined || !lattice.isBoundary(longest.end)) continue;
+    if (longest.entry.currency !== undefined) currencies.add(longest.entry.currency);
+    coveredEnd = longest.end;
+  }
+  return currencies.size > 1;
+}
+
+/** Returns the value of `reading`, with a leading minus as a sign, or null when it has none. */
+function evaluateReading(reading: string): string | null {
+  const text = reading.replace(`${LAST_RESULT}−`, '−').replace(LAST_RESULT, '7');
+  const evaluation = evaluateExpression(text, COMPARISON_FRACTION_DIGITS);
+  if (evaluation.status === 'incomplete') return null;
+  return evaluation.status === 'value' ? evaluation.decimal : evaluation.error;
+}
+
+/**
+ * Chooses among equally cheap `readings`, or returns null when their values differ. "Minus 3" is
+ * both a subtraction from the last result and a negative number; the subtraction is chosen.
+ */
+function chooseReading(readings: readonly string[]): string | null {
+  const reading = readings.find((text) => text.startsWith(LAST_RESULT)) ?? readings[0];
+  if (reading === undefined) return null;
+  if (readings.length > 1) {
+    const values = new Set(readings.map(evaluateReading));
+    if (values.size > 1 || values.has(null)) return null;
+  }
+  return reading.replace(LAST_RESULT, '');
+}
+
+/**
+ * Returns the canonical text of `transcript`, or null when it is not understood or is ambiguous.
+ * Text that starts with an operator continues the last result; a negative number is parenthesized.
+ */
+export function normalizeTranscript(transcript: string, locale: string): string | null {
+  if (transcript.length > MAX_TRANSCRIPT_LENGTH) return null;
+  const grammar = loadGrammar(locale, transcript);
+  const { table, trie, keepsDiacritics } = grammar;
+  const text = foldSeparators(foldLetters(transcript, keepsDiacritics), table.isUnspaced === true);
+  if (CLOCK_TIME.test(text) || TELEPHONE_NUMBER.test(text) || containsDate(text)) return null;
+  const lattice = new TokenLattice(text, trie, table);
+  if (!lattice.isComplete || hasSeveralCurrencies(lattice)) return null;
+  return chooseReading(parseCalculation(lattice, grammar));
+}

@@ -1,0 +1,121 @@
+import type { TokenLattice } from '../lexicon/tokenize';
+import type { NumberTable } from '../wordTable';
+import { appendCardinal, appendScale } from './addends';
+import type { Addend, Joiner } from './addends';
+import type { NumberRole, NumberWord } from './numberWords';
+import { ONE, addRatios } from './ratio';
+
+export interface Cardinal {
+  readonly last: Addend;
+  readonly end: number;
+  readonly isOrdinal: boolean;
+}
+
+export interface WordMatch {
+  readonly word: NumberWord;
+  readonly end: number;
+}
+
+const WORD_ONE: NumberWord = { role: 'cardinal', value: ONE, size: 1 };
+
+function addOffset(word: NumberWord, offset: NumberWord): NumberWord {
+  const value = addRatios(word.value, offset.value);
+  return { role: 'cardinal', value, size: word.size + offset.size };
+}
+
+/** Reads runs of cardinals, ordinals, scales and joiners. */
+export class CardinalReader {
+  private readonly cardinalsByStart = new Map<number, Cardinal[]>();
+
+  constructor(
+    private readonly lattice: TokenLattice,
+    private readonly table: NumberTable,
+  ) {}
+
+  findWords(start: number, role: NumberRole): WordMatch[] {
+    const matches: WordMatch[] = [];
+    for (const { entry, end } of this.lattice.getTokens(start)) {
+      for (const word of entry.numberWords) if (word.role === role) matches.push({ word, end });
+    }
+    return matches;
+  }
+
+  /** Returns every number that starts at `start`, including the prefixes of longer ones. */
+  read(start: number): Cardinal[] {
+    let cardinals = this.cardinalsByStart.get(start);
+    if (cardinals === undefined) {
+      cardinals = [];
+      this.readNextWord(null, start, undefined, cardinals);
+      this.cardinalsByStart.set(start, cardinals);
+    }
+    return cardinals;
+  }
+
+  /** Returns the number `last`, which ends at `end`, and each continuation of it. */
+  extend(last: Addend | null, end: number, results: Cardinal[] = []): Cardinal[] {
+    if (last === null) return results;
+    results.push({ last, end, isOrdinal: false });
+    this.readNextWord(last, end, undefined, results);
+    return results;
+  }
+
+  private readNextWord(
+    last: Addend | null,
+    start: number,
+    joiner: Joiner,
+    results: Cardinal[],
+  ): void {
+    const { table } = this;
+    for (const { entry, end } of this.lattice.getTokens(start)) {
+      for (const word of entry.numberWords) {
+        switch (word.role) {
+          case 'cardinal':
+            this.extend(appendCardinal(last, word, joiner, table), end, results);
+            break;
+          case 'scale':
+            this.extend(appendScale(last, word, joiner, table), end, results);
+            break;
+          case 'ordinal':
+            this.extendOrdinal(appendCardinal(last, word, joiner, table), end, results);
+            break;
+          case 'offsetBefore':
+            this.readOffset(last, { word, end }, joiner, results);
+            break;
+          case 'tensJoiner':
+          case 'scaleJoiner':
+            if (last !== null && joiner === undefined) {
+              this.readNextWord(last, end, word.role, results);
+            }
+            break;
+          case 'ordinalSuffix':
+            if (last !== null && joiner === undefined) results.push({ last, end, isOrdinal: true });
+            break;
+        }
+      }
+    }
+  }
+
+  /** Some languages inflect every word of an ordinal: vigésimo primero, الحادي والعشرون. */
+  private extendOrdinal(last: Addend | null, end: number, results: Cardinal[]): void {
+    if (last === null) return;
+    results.push({ last, end, isOrdinal: true });
+    const continuations: Cardinal[] = [];
+    this.readNextWord(last, end, undefined, continuations);
+    results.push(...continuations.filter(({ isOrdinal }) => isOrdinal));
+  }
+
+  private readOffset(
+    last: Addend | null,
+    offset: WordMatch,
+    joiner: Joiner,
+    results: Cardinal[],
+  ): void {
+    const bases = this.findWords(offset.end, 'cardinal');
+    for (const { word, end } of bases.length > 0 ? bases : [{ word: WORD_ONE, end: offset.end }]) {
+      // The offset of "साढ़े 300" applies to the hundreds, so digits of 100 or more are refused.
+      if (word.size >= 100 || word.size < 1) continue;
+      const addend = appendCardinal(last, addOffset(word, offset.word), joiner, this.table);
+      this.extend(addend, end, results);
+    }
+  }
+}
