@@ -1,4 +1,3 @@
 export { containsDate } from './containsDate';
 export { normalizeNumerals } from './normalizeNumerals';
 export { readWrittenNumber } from './readWrittenNumber';
-export type { DecimalSeparator } from './readWrittenNumber';

@@ -15,6 +15,7 @@ const TYPESET_FRACTION = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 const SUPERSCRIPT = /[⁺⁻]?[⁰¹²³⁴-⁹]+/g;
 // NFKC would turn these into plain digits that merge with a neighbouring number.
 const DECORATED_DIGIT = /[₀-₉⅟↉①-⒛⓪㉑-㉟㊱-㊿]/g;
+const UNREADABLE_CHARACTER = '\ufffd';
 
 function convertNativeDigit(digit: string): string {
   const codePoint = digit.charCodeAt(0);
@@ -22,7 +23,12 @@ function convertNativeDigit(digit: string): string {
   return String(codePoint - (zero ?? codePoint));
 }
 
-function convertSuperscript(superscript: string): string {
+function convertSuperscript(superscript: string, index: number, text: string): string {
+  const nextText = text.slice(index + superscript.length, index + superscript.length + 2);
+  const followsDigit = /\d/.test(text.charAt(index - 1));
+  if (nextText.startsWith('√')) return followsDigit ? `*${superscript}` : superscript;
+  // The exponent must not absorb the digits that follow it.
+  if (/^[\s.,']?[\d０-９]/.test(nextText)) return UNREADABLE_CHARACTER;
   return /^[⁺⁻]/.test(superscript) ? `^(${superscript.replace('⁺', '')})` : `^${superscript}`;
 }
 
@@ -35,12 +41,12 @@ export function normalizeNumerals(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text;
   return text
     .replace(INVISIBLE_CHARACTER, '')
+    .replace(NATIVE_DIGIT, convertNativeDigit)
     .replace(TYPESET_FRACTION, (fraction) => ` ${fraction.normalize('NFKC').replace('/', '⁄')}`)
     .replace(SUPERSCRIPT, convertSuperscript)
-    .replace(DECORATED_DIGIT, '\ufffd')
+    .replace(DECORATED_DIGIT, UNREADABLE_CHARACTER)
     .replace(/[‘’ʼ´]/g, "'")
     .normalize('NFKC')
-    .replace(NATIVE_DIGIT, convertNativeDigit)
     .replace(/[\u2010-\u2015−➖]/g, '-')
     .replace(/[×·∙⋅∗✕✖]/g, '*')
     .replace(/[÷∕➗]/g, '/')

@@ -1,4 +1,4 @@
-export type DecimalSeparator = 'dot' | 'comma';
+import type { DecimalSeparator } from '../settings';
 
 export interface WrittenNumber {
   /** ASCII digits with an optional `.`; trailing zeros are kept. */

@@ -1,4 +1,4 @@
-import type { DecimalSeparator } from '../numerals';
+import type { DecimalSeparator } from '../settings';
 
 /**
  * One or more spellings. `a|b` separates alternatives, `(a|b)` is a choice and `[a|b]` is an
