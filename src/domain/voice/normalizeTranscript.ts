@@ -11,6 +11,8 @@ const COMPARISON_FRACTION_DIGITS = 30;
 const CLOCK_TIME = /(?:^|\D)(?:[01]?\d|2[0-4]):[0-5]\d(?!\d)/;
 // Recognizers format seven spoken digits as a telephone number, so the hyphen may not be a minus.
 const TELEPHONE_NUMBER = /(?:^|[^\d.,])\d{3}-\d{4}(?![.,]?\d)/;
+const ADJACENT_FRACTIONS = /\d[/⁄]\d+ \d+[/⁄]\d/;
+const REFUSED_PATTERNS = [CLOCK_TIME, TELEPHONE_NUMBER, ADJACENT_FRACTIONS];
 
 function hasSeveralCurrencies(lattice: TokenLattice): boolean {
   const currencies = new Set<string>();
@@ -57,7 +59,7 @@ export function normalizeTranscript(transcript: string, locale: string): string 
   const grammar = loadGrammar(locale, transcript);
   const { table, trie, keepsDiacritics } = grammar;
   const text = foldSeparators(foldLetters(transcript, keepsDiacritics), table.isUnspaced === true);
-  if (CLOCK_TIME.test(text) || TELEPHONE_NUMBER.test(text) || containsDate(text)) return null;
+  if (REFUSED_PATTERNS.some((pattern) => pattern.test(text)) || containsDate(text)) return null;
   const lattice = new TokenLattice(text, trie, table);
   if (!lattice.isComplete || hasSeveralCurrencies(lattice)) return null;
   return chooseReading(parseCalculation(lattice, grammar));

@@ -7,9 +7,13 @@ import { expandForms } from './forms';
 export interface LexiconEntry {
   /** The pattern elements that accept this spelling. */
   readonly elementIds: number[];
+  /** Those of `elementIds` that do not list it as a suffix. */
+  readonly wholeWordIds: number[];
   readonly numberWords: NumberWord[];
   isPrefix: boolean;
   isSuffix: boolean;
+  /** The table spells it with an inner space or hyphen. */
+  isMultiword: boolean;
   currency?: string;
 }
 
@@ -24,6 +28,21 @@ export interface PatternElement {
   readonly isOptional: boolean;
 }
 
+export function createEntry(numberWords: NumberWord[]): LexiconEntry {
+  return {
+    elementIds: [],
+    wholeWordIds: [],
+    numberWords,
+    isPrefix: false,
+    isSuffix: false,
+    isMultiword: false,
+  };
+}
+
+function addUnique(ids: number[], id: number): void {
+  if (ids[ids.length - 1] !== id) ids.push(id);
+}
+
 /** A trie of folded spellings, stored without spaces. */
 export class Lexicon {
   readonly root: TrieNode = {};
@@ -33,33 +52,39 @@ export class Lexicon {
 
   /** Adds each spelling of `forms`, and returns their entries. */
   addForms(forms: Forms | undefined): LexiconEntry[] {
-    return this.addSpellings(expandForms(forms));
+    return expandForms(forms).flatMap((spelling) => this.addSpelling(spelling) ?? []);
   }
 
   addElement(source: string): PatternElement {
     const existingElement = this.elements.get(source);
     if (existingElement !== undefined) return existingElement;
-    const spellings = expandForms(source);
-    const isOptional = spellings.some((spelling) => /^[ -]*$/.test(spelling) && source !== '-');
-    const element = { id: this.elements.size, isOptional };
-    for (const { elementIds } of this.addSpellings(spellings, source === '-')) {
-      if (!elementIds.includes(element.id)) elementIds.push(element.id);
+    const id = this.elements.size;
+    let isOptional = false;
+    for (const spelling of expandForms(source)) {
+      // A hyphen marks an affix, except as an element of its own, where it is the minus sign.
+      const entry = source === '-' ? this.addKey(source) : this.addSpelling(spelling);
+      if (entry === null) {
+        isOptional = true;
+        continue;
+      }
+      addUnique(entry.elementIds, id);
+      if (source === '-' || !spelling.trim().startsWith('-')) addUnique(entry.wholeWordIds, id);
     }
+    const element = { id, isOptional };
     this.elements.set(source, element);
     return element;
   }
 
-  private addSpellings(spellings: readonly string[], isMinusSign = false): LexiconEntry[] {
-    if (isMinusSign) return [this.addKey('-')];
-    return spellings.flatMap((spelling) => {
-      const folded = foldLetters(spelling, this.keepsDiacritics).trim();
-      const key = folded.replace(/[ '.-]/g, '');
-      if (key === '') return [];
-      const entry = this.addKey(key);
-      entry.isSuffix ||= folded.startsWith('-');
-      entry.isPrefix ||= folded.endsWith('-');
-      return [entry];
-    });
+  /** Returns null for an empty spelling. */
+  private addSpelling(spelling: string): LexiconEntry | null {
+    const folded = foldLetters(spelling, this.keepsDiacritics).trim();
+    const key = folded.replace(/[ '.-]/g, '');
+    if (key === '') return null;
+    const entry = this.addKey(key);
+    entry.isSuffix ||= folded.startsWith('-');
+    entry.isPrefix ||= folded.endsWith('-');
+    entry.isMultiword ||= /.[ '-]./.test(folded);
+    return entry;
   }
 
   private addKey(key: string): LexiconEntry {
@@ -71,7 +96,7 @@ export class Lexicon {
       node.children.set(code, child);
       node = child;
     }
-    node.entry ??= { elementIds: [], numberWords: [], isPrefix: false, isSuffix: false };
+    node.entry ??= createEntry([]);
     return node.entry;
   }
 }

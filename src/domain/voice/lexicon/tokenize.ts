@@ -3,6 +3,7 @@ import { createWrittenWord, createWrittenFraction } from '../numbers/numberWords
 import type { NumberWord } from '../numbers/numberWords';
 import type { WordTable } from '../wordTable';
 import { NON_LETTERS } from './foldText';
+import { createEntry } from './lexicon';
 import type { LexiconEntry, TrieNode } from './lexicon';
 
 export interface Token {
@@ -18,33 +19,43 @@ const WRITTEN_FRACTION = /(\d{1,3})[/⁄](\d{1,3})(?![\d/^%]|[.,]\d)/y;
 
 /** Every way of reading a folded transcript as table words and written numbers, by start index. */
 export class TokenLattice {
-  /** The indexes at which a token can start, ascending. The last may be the text's length. */
-  readonly startIndexes: number[] = [];
-  private readonly tokensByStart: (Token[] | undefined)[];
+  /** The indexes at which a token can start, ascending, followed by the text's length. */
+  readonly startIndexes: readonly number[];
+  private readonly patternWordStarts = new Set<number>();
+  private readonly tokensByStart = new Map<number, readonly Token[]>();
 
   constructor(
     readonly text: string,
     private readonly trie: TrieNode,
     private readonly table: WordTable,
   ) {
-    this.tokensByStart = new Array<Token[] | undefined>(text.length + 1).fill(undefined);
-    this.tokensByStart[0] = [];
-    this.tokensByStart.forEach((tokens, start) => {
-      if (tokens === undefined) return;
-      this.startIndexes.push(start);
-      this.readWords(start, tokens);
-      this.readDigits(start, tokens);
-      for (const { end } of tokens) this.tokensByStart[end] ??= [];
-    });
+    // Reading backwards drops each token that leads into an unknown word.
+    const startIndexes = [text.length];
+    this.readReachableTokens()
+      .reverse()
+      .forEach(({ start, tokens }) => {
+        const usableTokens = tokens.filter((token) => this.isUsable(token, start));
+        if (usableTokens.length === 0) return;
+        startIndexes.push(start);
+        this.tokensByStart.set(start, usableTokens);
+        if (usableTokens.some((token) => this.isPatternWord(token)))
+          this.patternWordStarts.add(start);
+      });
+    this.startIndexes = startIndexes.reverse();
   }
 
-  /** False when the text holds an unknown word. */
+  /** False when the text is empty or holds an unknown word. */
   get isComplete(): boolean {
-    return this.tokensByStart[this.text.length] !== undefined;
+    return this.tokensByStart.has(0);
   }
 
   getTokens(start: number): readonly Token[] {
-    return this.tokensByStart[start] ?? NO_TOKENS;
+    return this.tokensByStart.get(start) ?? NO_TOKENS;
+  }
+
+  /** False when only number words start at `start`. */
+  hasPatternWord(start: number): boolean {
+    return this.patternWordStarts.has(start);
   }
 
   /** Tells whether a word or number may end at `index`: at a word boundary or before a suffix. */
@@ -59,6 +70,34 @@ export class TokenLattice {
     );
   }
 
+  isPatternWord({ entry, end }: Token): boolean {
+    return entry.elementIds.length > 0 && (entry.isPrefix || this.isBoundary(end));
+  }
+
+  private isUsable(token: Token, start: number): boolean {
+    const { entry, end } = token;
+    if (end < this.text.length && !this.tokensByStart.has(end)) return false;
+    if (entry.isPrefix || this.isBoundary(end)) return true;
+    // Only a number word ends inside a word, and not after taking letters from across a space.
+    const hasForeignSpace = !entry.isMultiword && this.text.slice(start, end).includes(' ');
+    return entry.numberWords.length > 0 && !hasForeignSpace;
+  }
+
+  private readReachableTokens(): { start: number; tokens: Token[] }[] {
+    const groups = [];
+    const isReachable = new Uint8Array(this.text.length + 1);
+    isReachable[0] = 1;
+    for (let start = 0; start < this.text.length; start += 1) {
+      if (isReachable[start] === 0) continue;
+      const tokens: Token[] = [];
+      this.readWords(start, tokens);
+      this.readDigits(start, tokens);
+      tokens.forEach(({ end }) => (isReachable[end] = 1));
+      groups.push({ start, tokens });
+    }
+    return groups;
+  }
+
   private skipSpace(index: number): number {
     return this.text.charCodeAt(index) === SPACE ? index + 1 : index;
   }
@@ -70,17 +109,29 @@ export class TokenLattice {
       const { entry } = node;
       const hasHyphen = entry?.isPrefix === true && this.text[index + 1] === '-';
       index = this.skipSpace(index + 1);
-      if (entry !== undefined) tokens.push({ entry, end: hasHyphen ? index + 1 : index });
+      if (entry !== undefined) {
+        tokens.push({
+          entry: this.restrictSuffix(entry, start),
+          end: hasHyphen ? index + 1 : index,
+        });
+      }
       node = node.children?.get(this.text.charCodeAt(index));
     }
+  }
+
+  /** A suffix that is spelled like a number word (-öt, öt) is that number after a separate word. */
+  private restrictSuffix(entry: LexiconEntry, start: number): LexiconEntry {
+    const isNumber = entry.isSuffix && entry.numberWords.some(({ role }) => role === 'cardinal');
+    const isDetached =
+      isNumber && this.text[start - 1] === ' ' && !NON_LETTER.test(this.text.charAt(start - 2));
+    return isDetached ? { ...entry, elementIds: entry.wholeWordIds } : entry;
   }
 
   private readDigits(start: number, tokens: Token[]): void {
     const { text } = this;
     if (!/[\d.,٫]/.test(text.charAt(start))) return;
     const addToken = (numberWords: NumberWord[], end: number): void => {
-      const entry = { elementIds: [], numberWords, isPrefix: false, isSuffix: false };
-      tokens.push({ entry, end: this.skipSpace(end) });
+      tokens.push({ entry: createEntry(numberWords), end: this.skipSpace(end) });
     };
 
     const number = readWrittenNumber(text, start, this.table.decimalSeparator);

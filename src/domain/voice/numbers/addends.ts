@@ -1,6 +1,6 @@
 import type { NumberTable } from '../wordTable';
 import type { NumberWord } from './numberWords';
-import { ONE, addRatios, approximateRatio, isInteger, multiplyRatios } from './ratio';
+import { ONE, addRatios, approximateRatio, isInteger, multiplyRatios, parseRatio } from './ratio';
 import type { Ratio } from './ratio';
 
 /** A number is a stack of addends of falling size: 2000, 300, 20, 1. This is its last addend. */
@@ -116,9 +116,11 @@ export function appendFraction(last: Addend | null, fraction: Ratio): Addend {
 
 /** Appends a spoken fraction, which after a large scale is a fraction of that scale. */
 export function appendMixedFraction(last: Addend, fraction: Ratio, table: NumberTable): Addend {
-  const { scale } = last;
+  // A fused word such as مليونين (two million) has its scale as its limit.
+  const scaleSize = last.scale?.size ?? last.limit;
   const minimumScale = table.minimumFractionalScale ?? DEFAULT_MINIMUM_FRACTIONAL_SCALE;
   // Tenths and hundredths are decimal digits: один миллион целых пять десятых.
-  const isOfScale = scale !== undefined && scale.size >= minimumScale && fraction.denominator < 10n;
-  return appendFraction(last, isOfScale ? multiplyRatios(fraction, scale.value) : fraction);
+  if (scaleSize < minimumScale || fraction.denominator >= 10n)
+    return appendFraction(last, fraction);
+  return appendFraction(last, multiplyRatios(fraction, parseRatio(String(scaleSize))));
 }

@@ -16,6 +16,15 @@ export interface WordMatch {
   readonly end: number;
 }
 
+const TAIL_ROLES: ReadonlySet<NumberRole> = new Set([
+  'decimalPoint',
+  'denominator',
+  'denominatorLink',
+  'mixedNumberJoiner',
+  'numeratorLink',
+  'offsetAfter',
+  'writtenFraction',
+]);
 const WORD_ONE: NumberWord = { role: 'cardinal', value: ONE, size: 1 };
 
 function addOffset(word: NumberWord, offset: NumberWord): NumberWord {
@@ -25,6 +34,7 @@ function addOffset(word: NumberWord, offset: NumberWord): NumberWord {
 
 /** Reads runs of cardinals, ordinals, scales and joiners. */
 export class CardinalReader {
+  private readonly wordsByStart = new Map<number, WordMatch[]>();
   private readonly cardinalsByStart = new Map<number, Cardinal[]>();
 
   constructor(
@@ -32,12 +42,25 @@ export class CardinalReader {
     private readonly table: NumberTable,
   ) {}
 
+  /** Returns every meaning as a number word of every token at `start`. */
+  getWords(start: number): WordMatch[] {
+    const cachedWords = this.wordsByStart.get(start);
+    if (cachedWords !== undefined) return cachedWords;
+    const words: WordMatch[] = [];
+    this.lattice.getTokens(start).forEach(({ entry, end }) => {
+      entry.numberWords.forEach((word) => words.push({ word, end }));
+    });
+    this.wordsByStart.set(start, words);
+    return words;
+  }
+
   findWords(start: number, role: NumberRole): WordMatch[] {
-    const matches: WordMatch[] = [];
-    for (const { entry, end } of this.lattice.getTokens(start)) {
-      for (const word of entry.numberWords) if (word.role === role) matches.push({ word, end });
-    }
-    return matches;
+    return this.getWords(start).filter(({ word }) => word.role === role);
+  }
+
+  /** Tells whether a word at `start` can turn the integer before it into a decimal or fraction. */
+  hasTail(start: number): boolean {
+    return this.getWords(start).some(({ word }) => TAIL_ROLES.has(word.role));
   }
 
   /** Returns every number that starts at `start`, including the prefixes of longer ones. */
@@ -66,33 +89,31 @@ export class CardinalReader {
     results: Cardinal[],
   ): void {
     const { table } = this;
-    for (const { entry, end } of this.lattice.getTokens(start)) {
-      for (const word of entry.numberWords) {
-        switch (word.role) {
-          case 'cardinal':
-            this.extend(appendCardinal(last, word, joiner, table), end, results);
-            break;
-          case 'scale':
-            this.extend(appendScale(last, word, joiner, table), end, results);
-            break;
-          case 'ordinal':
-            this.extendOrdinal(appendCardinal(last, word, joiner, table), end, results);
-            break;
-          case 'offsetBefore':
-            this.readOffset(last, { word, end }, joiner, results);
-            break;
-          case 'tensJoiner':
-          case 'scaleJoiner':
-            if (last !== null && joiner === undefined) {
-              this.readNextWord(last, end, word.role, results);
-            }
-            break;
-          case 'ordinalSuffix':
-            if (last !== null && joiner === undefined) results.push({ last, end, isOrdinal: true });
-            break;
-        }
+    this.getWords(start).forEach(({ word, end }) => {
+      switch (word.role) {
+        case 'cardinal':
+          this.extend(appendCardinal(last, word, joiner, table), end, results);
+          break;
+        case 'scale':
+          this.extend(appendScale(last, word, joiner, table), end, results);
+          break;
+        case 'ordinal':
+          this.extendOrdinal(appendCardinal(last, word, joiner, table), end, results);
+          break;
+        case 'offsetBefore':
+          this.readOffset(last, { word, end }, joiner, results);
+          break;
+        case 'tensJoiner':
+        case 'scaleJoiner':
+          if (last !== null && joiner === undefined) {
+            this.readNextWord(last, end, word.role, results);
+          }
+          break;
+        case 'ordinalSuffix':
+          if (last !== null && joiner === undefined) results.push({ last, end, isOrdinal: true });
+          break;
       }
-    }
+    });
   }
 
   /** Some languages inflect every word of an ordinal: vigésimo primero, الحادي والعشرون. */

@@ -43,6 +43,10 @@ function formatFraction(value: Ratio): Expression {
     : createExpression(`${value.numerator}÷${value.denominator}`);
 }
 
+function isPlainInteger({ last, isOrdinal }: Cardinal): boolean {
+  return !isOrdinal && isInteger(last.value) && last.digits?.includes('.') !== true;
+}
+
 /** The number grammar: integers, ordinals, decimals, fractions and mixed numbers, without sign. */
 export class NumberReader {
   private readonly cardinals: CardinalReader;
@@ -58,8 +62,8 @@ export class NumberReader {
   /** Returns every number that starts at `start`. */
   read(start: number): Candidate[] {
     this.results = [];
-    if (!this.lattice.getTokens(start).some(({ entry }) => entry.numberWords.length > 0)) return [];
     const { cardinals } = this;
+    if (cardinals.getWords(start).length === 0) return [];
     for (const cardinal of cardinals.read(start)) this.addWithTails(cardinal, COSTS.number);
     for (const { word, end } of cardinals.findWords(start, 'homophone')) {
       for (const cardinal of cardinals.extend(
@@ -100,8 +104,8 @@ export class NumberReader {
   /** Adds `cardinal` alone, with decimal digits, and as the integer of a mixed number. */
   private addWithTails(cardinal: Cardinal, cost: number): void {
     this.addCardinal(cardinal, cost);
-    const { last, end, isOrdinal } = cardinal;
-    if (isOrdinal || !isInteger(last.value) || last.digits?.includes('.') === true) return;
+    const { last, end } = cardinal;
+    if (!isPlainInteger(cardinal) || !this.cardinals.hasTail(end)) return;
     this.addDecimals(last, end, cost);
     for (const fraction of this.readMixedFractions(end)) {
       const mixedNumber = appendMixedFraction(last, fraction.value, this.table);
@@ -149,8 +153,7 @@ export class NumberReader {
     const groups = this.cardinals
       .findWords(start, 'decimalDigit')
       .map(({ word, end }) => ({ digits: String(word.size), end }));
-    for (const { last, end, isOrdinal } of this.cardinals.read(start)) {
-      if (isOrdinal || !isInteger(last.value) || last.digits?.includes('.') === true) continue;
+    for (const { last, end } of this.cardinals.read(start).filter(isPlainInteger)) {
       // A large scale multiplies the whole decimal: "two point five thousand".
       const scaleSize = last.scale?.size ?? 1;
       if (scaleSize >= 1000 || (scaleSize === 100 && this.hasScale(end))) continue;
@@ -164,14 +167,16 @@ export class NumberReader {
     return groups;
   }
 
+  private toIntegerMatch({ last, end }: Cardinal): IntegerMatch {
+    const { numerator, denominator } = sumAddends(last, this.table);
+    return { value: numerator / denominator, end };
+  }
+
   private readIntegers(start: number): IntegerMatch[] {
-    const integers: IntegerMatch[] = [];
-    for (const { last, end, isOrdinal } of this.cardinals.read(start)) {
-      const sum = sumAddends(last, this.table);
-      if (!isOrdinal && isInteger(sum))
-        integers.push({ value: sum.numerator / sum.denominator, end });
-    }
-    return integers;
+    return this.cardinals
+      .read(start)
+      .filter(isPlainInteger)
+      .map((cardinal) => this.toIntegerMatch(cardinal));
   }
 
   private readFractions(start: number): FractionMatch[] {
@@ -192,7 +197,9 @@ export class NumberReader {
         addFraction(word.value.numerator, word.value.denominator, end, COSTS.number);
       }
     }
-    for (const first of this.readIntegers(start)) {
+    for (const cardinal of cardinals.read(start)) {
+      if (!cardinals.hasTail(cardinal.end) || !isPlainInteger(cardinal)) continue;
+      const first = this.toIntegerMatch(cardinal);
       for (const { word, end } of cardinals.findWords(first.end, 'denominator')) {
         addFraction(first.value, word.value.numerator, end, COSTS.number);
       }

@@ -39,7 +39,8 @@ export function isInteger({ numerator, denominator }: Ratio): boolean {
 
 /** Converts through strings, because Hermes 0.12 converts a large `bigint` wrongly. */
 export function approximateRatio({ numerator, denominator }: Ratio): number {
-  return Number(String(numerator)) / Number(String(denominator));
+  const size = Number(String(numerator));
+  return denominator === 1n ? size : size / Number(String(denominator));
 }
 
 /** Returns the decimal digits of a non-negative `ratio`, or null when they do not terminate. */

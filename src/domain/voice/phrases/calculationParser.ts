@@ -92,7 +92,9 @@ class CalculationParser {
   private readNextClause(state: State): void {
     const { grammar, operands } = this;
     const { kind, end: start } = state;
+    if (start === this.lattice.text.length) return;
     const isAtStart = kind === 'lastResult';
+    const endsWithOperand = kind === 'open' || kind === 'openSum';
     const unit = closeChain(state.expression);
 
     for (const { end } of this.matcher.findPhrases(grammar.connectors, start)) {
@@ -104,7 +106,7 @@ class CalculationParser {
     const cost = state.cost + (isAtStart ? COSTS.continuation : 0);
     const calculation: Candidate = { expression: unit, kind: 'compound', end: start, cost };
     const step = { slotValues: [], implicitOperand: unit, cost };
-    if (kind === 'open' || kind === 'openSum') {
+    if (endsWithOperand) {
       // A step that starts with its operand would make two numbers adjacent.
       operands.matchWords(grammar.steps, start, step, this.addCommand);
     } else {
@@ -114,7 +116,7 @@ class CalculationParser {
       }
     }
     const leadingSlot = grammar.commands.slotEdges.find(({ type }) => type === 'expression');
-    if (leadingSlot !== undefined && !isAtStart) {
+    if (leadingSlot !== undefined && !isAtStart && this.matcher.canComplete(leadingSlot.node)) {
       const partial = { slotValues: [calculation], cost };
       operands.matchRest(leadingSlot.node, start, partial, this.addCommand);
     }

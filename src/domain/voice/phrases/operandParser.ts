@@ -85,6 +85,7 @@ export class OperandParser {
 
   /** Returns `seeds` and the terms that start with one of them, such as "{a} squared". */
   extendOperands(seeds: readonly Candidate[]): Candidate[] {
+    if (seeds.length === 0) return [];
     const operands = new CandidateSet();
     const queue: Candidate[] = [];
     const addOperand = (candidate: Candidate): void => {
@@ -142,9 +143,9 @@ export class OperandParser {
     onMatch: (match: PatternMatch) => void,
   ): void {
     for (const { type, node: child } of node.slotEdges) {
-      const rule = CHAIN_RULES[type];
-      if (rule !== undefined && !this.matcher.canContinue(child)) continue;
       const fitting = heads.filter((head) => fitsSlot(head, type));
+      if (fitting.length === 0 || !this.matcher.canComplete(child)) continue;
+      const rule = CHAIN_RULES[type];
       const values =
         rule === undefined ? fitting : this.readChains(fitting, rule, MAX_SLOT_OPERAND_COUNT);
       for (const value of type === 'expression' ? [...fitting, ...values] : values) {

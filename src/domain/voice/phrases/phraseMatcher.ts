@@ -10,14 +10,19 @@ export interface PhraseMatch {
 /** Matches the words of patterns against a transcript. */
 export class PhraseMatcher {
   private readonly closingCosts = new Map<number, number>();
-  private elementIds?: Set<number>;
+  private readonly completableNodes = new Map<PatternNode, boolean>();
+  private readonly elementIds = new Set<number>();
 
   constructor(
     private readonly lattice: TokenLattice,
     closings: PatternNode,
   ) {
     this.closingCosts.set(lattice.text.length, 0);
-    for (const start of [...lattice.startIndexes].reverse()) {
+    const starts = lattice.startIndexes.filter((start) => lattice.hasPatternWord(start));
+    for (const start of starts.reverse()) {
+      for (const { entry } of lattice.getTokens(start)) {
+        entry.elementIds.forEach((id) => this.elementIds.add(id));
+      }
       for (const { end } of this.findPhrases(closings, start)) {
         const cost = this.getClosingCost(end) + COSTS.phrase;
         if (cost < this.getClosingCost(start)) this.closingCosts.set(start, cost);
@@ -36,14 +41,13 @@ export class PhraseMatcher {
     start: number,
     visit: (child: PatternNode, end: number) => void,
   ): void {
-    if (node.nodesByElementId.size === 0) return;
-    for (const { entry, end } of this.lattice.getTokens(start)) {
-      for (const id of entry.elementIds) {
+    if (node.nodesByElementId.size === 0 || !this.lattice.hasPatternWord(start)) return;
+    this.lattice.getTokens(start).forEach((token) => {
+      token.entry.elementIds.forEach((id) => {
         const child = node.nodesByElementId.get(id);
-        if (child !== undefined && (entry.isPrefix || this.lattice.isBoundary(end)))
-          visit(child, end);
-      }
-    }
+        if (child !== undefined && this.lattice.isPatternWord(token)) visit(child, token.end);
+      });
+    });
   }
 
   /** Returns the matches at `start` of a tree whose patterns have no slots. */
@@ -55,21 +59,24 @@ export class PhraseMatcher {
     return matches;
   }
 
-  /** False when `node` needs a next word that occurs nowhere in the transcript. */
-  canContinue(node: PatternNode): boolean {
-    if (node.patternEnds.length > 0 || node.slotEdges.length > 0) return true;
-    this.elementIds ??= this.collectElementIds();
-    for (const id of node.nodesByElementId.keys()) if (this.elementIds.has(id)) return true;
-    return false;
+  /** False when every pattern below `node` needs a word that occurs nowhere in the transcript. */
+  canComplete(node: PatternNode): boolean {
+    if (node.patternEnds.length > 0) return true;
+    let isCompletable = this.completableNodes.get(node);
+    if (isCompletable === undefined) {
+      isCompletable = this.hasCompletableChild(node);
+      this.completableNodes.set(node, isCompletable);
+    }
+    return isCompletable;
   }
 
-  private collectElementIds(): Set<number> {
-    const elementIds = new Set<number>();
-    for (const start of this.lattice.startIndexes) {
-      for (const { entry } of this.lattice.getTokens(start)) {
-        for (const id of entry.elementIds) elementIds.add(id);
-      }
+  private hasCompletableChild({ nodesByElementId, slotEdges }: PatternNode): boolean {
+    const ids =
+      nodesByElementId.size < this.elementIds.size ? nodesByElementId.keys() : this.elementIds;
+    for (const id of ids) {
+      const child = nodesByElementId.get(id);
+      if (child !== undefined && this.elementIds.has(id) && this.canComplete(child)) return true;
     }
-    return elementIds;
+    return slotEdges.some((edge) => this.canComplete(edge.node));
   }
 }
