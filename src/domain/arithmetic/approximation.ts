@@ -84,11 +84,13 @@ function raisePositiveBall(
   precision: number,
 ): Ball | null {
   if (index === 1n) return raiseBall(base, exponent, precision);
-  const wholePower = raiseBall(base, exponent / index, precision);
   const root = computeRoot(base, index, precision);
-  if (!wholePower || !root || containsZero(root)) return null;
+  if (!root || containsZero(root)) return null;
+  if (exponent < index) return raiseBall(root, exponent, precision);
+  // The base is often short, so its whole power is cheaper than the same power of the root.
+  const wholePower = raiseBall(base, exponent / index, precision);
   const fractionalPower = raiseBall(root, exponent % index, precision);
-  return fractionalPower && multiplyBalls(wholePower, fractionalPower, precision);
+  return wholePower && fractionalPower && multiplyBalls(wholePower, fractionalPower, precision);
 }
 
 function approximatePower({ base, exponent, index }: PowerFormula, pass: Pass): Ball | null {

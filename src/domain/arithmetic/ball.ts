@@ -114,11 +114,10 @@ export function divideBalls(dividend: Ball, divisor: Ball, precision: number): B
 }
 
 /**
- * Computes `base`^`exponent` by repeated squaring, for `exponent` ≥ 0 and a `base` that does not
+ * Computes `base`^`exponent` by repeated squaring, for `exponent` ≥ 1 and a `base` that does not
  * contain zero. Returns null if the error grows until the result contains zero.
  */
 export function raiseBall(base: Ball, exponent: bigint, precision: number): Ball | null {
-  if (exponent === 0n) return createExactBall(1n);
   let power = base;
   for (const bit of exponent.toString(2).slice(1)) {
     power = multiplyBalls(power, power, precision);

@@ -1,13 +1,12 @@
 import { divideIntegers, getMagnitude, type Integer } from './integer';
 import { chargeWork, getSpentWork } from './workLimit';
 
-/** The work units allowed for a search whose success only saves time. */
-export const QUICK_SEARCH_WORK = 200;
-/** The work units allowed for a search whose failure changes the outcome. */
-export const THOROUGH_SEARCH_WORK = 100_000;
+/** A quick search is for when success only saves time; a thorough one, when it changes the result. */
+export type SearchEffort = 'quick' | 'thorough';
 
-// Enough for operands with a simple ratio, such as 10^50000 and 3×10^50002, at any size.
-const MIN_STEP_COUNT = 4;
+// Enough for operands of any size whose ratio reduces to a term of about 40 digits.
+const QUICK_STEP_COUNT = 80;
+const THOROUGH_WORK_LIMIT = 100_000;
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
 
 /** Whether the non-negative `value` converts to a number exactly. */
@@ -29,18 +28,18 @@ export function findSafeGcd(left: number, right: number): number {
 }
 
 /**
- * Returns the greatest common divisor, or 1 if Euclid's algorithm needs more than `maxWork`.
+ * Returns the greatest common divisor, or 1 if Euclid's algorithm needs more than `effort`.
  * The step count grows with the length of the reduced ratio, not with that of the operands.
  */
-export function findCommonDivisor(left: Integer, right: Integer, maxWork: number): Integer {
-  const workDeadline = getSpentWork() + maxWork;
+export function findCommonDivisor(left: Integer, right: Integer, effort: SearchEffort): Integer {
+  const workDeadline = effort === 'thorough' ? getSpentWork() + THOROUGH_WORK_LIMIT : 0;
   let dividend = getMagnitude(left);
   let divisor = getMagnitude(right);
   for (let stepCount = 0; divisor !== 0n; stepCount++) {
     if (isSafeInteger(dividend) && isSafeInteger(divisor)) {
       return BigInt(findSafeGcd(Number(dividend), Number(divisor)));
     }
-    if (stepCount >= MIN_STEP_COUNT && getSpentWork() > workDeadline) return 1n;
+    if (stepCount >= QUICK_STEP_COUNT && getSpentWork() > workDeadline) return 1n;
     const { remainder } = divideIntegers(dividend, divisor);
     dividend = divisor;
     divisor = remainder;

@@ -1,5 +1,5 @@
 import { getPowerOfTen, parseInteger } from './integer';
-import type { BinaryOperator, Instruction, Literal } from './parser';
+import type { BinaryOperator, Instruction, Literal, Stack } from './instruction';
 import { enforceDigitLimit, ONE, type Rational } from './rational';
 import {
   addReals,
@@ -12,8 +12,8 @@ import {
 } from './real';
 import { chargeWork } from './workLimit';
 
-/** Work units to parse and dispatch one instruction. */
-const INSTRUCTION_COST = 1;
+/** Work units to dispatch one instruction. */
+const INSTRUCTION_COST = 1.5;
 const ONE_PERCENT: Rational = { numerator: 1n, denominator: 100n };
 
 const BINARY_OPERATIONS: Record<BinaryOperator, (left: Real, right: Real) => Real> = {
@@ -28,29 +28,28 @@ const BINARY_OPERATIONS: Record<BinaryOperator, (left: Real, right: Real) => Rea
   root: extractRoot,
 };
 
-function evaluateLiteral({ digits, fractionLength }: Literal): Rational {
-  const numerator = parseInteger(digits);
+function evaluateLiteral({ significand, fractionLength }: Literal): Rational {
+  const numerator =
+    typeof significand === 'number' ? BigInt(significand) : parseInteger(significand);
   return enforceDigitLimit({ numerator, denominator: getPowerOfTen(fractionLength) });
 }
 
-function popOperand(stack: Real[]): Real {
-  const operand = stack.pop();
-  if (!operand) throw new Error('instructions must be in valid postfix order');
-  return operand;
+function executeInstruction(stack: Stack<Real> | null, instruction: Instruction): Stack<Real> {
+  if (typeof instruction !== 'string') return { top: evaluateLiteral(instruction), rest: stack };
+  const { top, rest } = requireOperand(stack);
+  if (instruction === 'negate') return { top: negateReal(top), rest };
+
+  const left = requireOperand(rest);
+  return { top: BINARY_OPERATIONS[instruction](left.top, top), rest: left.rest };
+}
+
+function requireOperand(stack: Stack<Real> | null): Stack<Real> {
+  if (!stack) throw new Error('instructions must be in valid postfix order');
+  return stack;
 }
 
 /** Runs the output of `parseExpression` on a stack machine. */
 export function evaluateInstructions(instructions: Instruction[]): Real {
   chargeWork(instructions.length * INSTRUCTION_COST);
-  const stack: Real[] = [];
-  for (const instruction of instructions) {
-    if (typeof instruction !== 'string') stack.push(evaluateLiteral(instruction));
-    else if (instruction === 'negate') stack.push(negateReal(popOperand(stack)));
-    else if (instruction === 'percent') stack.push(multiplyReals(popOperand(stack), ONE_PERCENT));
-    else {
-      const right = popOperand(stack);
-      stack.push(BINARY_OPERATIONS[instruction](popOperand(stack), right));
-    }
-  }
-  return popOperand(stack);
+  return requireOperand(instructions.reduce(executeInstruction, null)).top;
 }

@@ -4,7 +4,7 @@ import { evaluateInstructions } from './evaluator';
 import { parseExpression } from './parser';
 import { isRational } from './real';
 import { roundRational } from './rounding';
-import { runWithWorkLimit } from './workLimit';
+import { chargeWork, runWithWorkLimit } from './workLimit';
 
 export type { EvaluationError };
 
@@ -16,7 +16,9 @@ export type Evaluation =
 
 /** About 20 times the work of evaluating and formatting one power of 100,000 digits. */
 const TOTAL_WORK_LIMIT = 800_000;
-const FRAME_WORK_LIMIT = 3_500;
+const FRAME_WORK_LIMIT = 3_000;
+/** Work units to parse one character. */
+const CHARACTER_COST = 0.3;
 
 function evaluateWithinLimit(
   expression: string,
@@ -27,6 +29,7 @@ function evaluateWithinLimit(
   if (!instructions) return { status: 'incomplete' };
   try {
     const { decimal, isApproximate } = runWithWorkLimit(workLimit, () => {
+      chargeWork(expression.length * CHARACTER_COST);
       const value = evaluateInstructions(instructions);
       return isRational(value)
         ? roundRational(value, maxFraction)

@@ -10,7 +10,6 @@ import {
   parseLimbs,
   propagateCarries,
   shiftLimbs,
-  squareLimbs,
   subtractLimbs,
   type Limbs,
 } from './limbs';
@@ -91,6 +90,11 @@ export function countDigits(value: Integer): number {
   return minCount;
 }
 
+/** An upper bound on `countDigits` that takes no BigInt operation. */
+export function getDigitCountBound(value: Integer): number {
+  return LIMB_DIGIT_COUNT * (typeof value === 'bigint' ? 1 : value.limbs.length);
+}
+
 export function addIntegers(left: Integer, right: Integer): Integer {
   if (typeof left === 'bigint' && typeof right === 'bigint') return fromBigInt(left + right);
   const leftLimbs = toLimbs(left);
@@ -111,7 +115,7 @@ export function multiplyIntegers(left: Integer, right: Integer): Integer {
   if (typeof left === 'bigint' && typeof right === 'bigint') return fromBigInt(left * right);
   if (left === 1n) return right;
   if (right === 1n) return left;
-  if (left === right) return fromLimbs(squareLimbs(toLimbs(left)), false);
+
   const limbs = multiplyLimbs(toLimbs(left), toLimbs(right));
   return fromLimbs(limbs, isNegative(left) !== isNegative(right));
 }
@@ -175,5 +179,8 @@ export function parseInteger(digits: string): Integer {
 
 /** The decimal digits of the magnitude. */
 export function formatMagnitude(value: Integer): string {
-  return value === 0n ? '0' : formatLimbs(toLimbs(value));
+  if (typeof value !== 'bigint') return formatLimbs(value.limbs);
+  const digits = (value < 0n ? -value : value).toString();
+  chargeWork(digits.length * digits.length * BIGINT_COST.digitPair);
+  return digits;
 }

@@ -6,29 +6,44 @@ import { chargeWork } from './workLimit';
 export type Limbs = readonly bigint[];
 
 export const LIMB_DIGIT_COUNT = 300;
+const MAX_LIMB_BIT_COUNT = 997;
 export const LIMB_BASE = BigInt(`1${'0'.repeat(LIMB_DIGIT_COUNT)}`);
 
 // Barrett reduction: on Hermes, multiplying by a reciprocal is 25 times faster than dividing.
-// For a dividend below 2^RECIPROCAL_SHIFT, the quotient is exact or too small by one.
-const RECIPROCAL_SHIFT = 2048n;
-const BASE_RECIPROCAL = (1n << RECIPROCAL_SHIFT) / LIMB_BASE;
+// LIMB_BASE is about 2^996.6, so the low 990 bits of a dividend barely affect the quotient.
+// For a dividend below 2^2047, the quotient is exact or too small by one.
+const DIVIDEND_SHIFT = 990n;
+const PRODUCT_SHIFT = 2048n - DIVIDEND_SHIFT;
+const BASE_RECIPROCAL = (1n << 2048n) / LIMB_BASE;
 
 /** Work units for one limb, or for one pair of limbs in `multiply`. */
-const LIMB_COST = { add: 0.7, multiply: 1.3, carry: 4, estimate: 170, parse: 12, format: 50 };
+const LIMB_COST = {
+  add: 0.7,
+  multiply: 1.3,
+  carry: 2.5,
+  divide: 75,
+  estimate: 12,
+  parse: 12,
+  format: 50,
+};
+/** BigInt division takes time in proportion to the length of its quotient. */
+const SHORT_QUOTIENT_LIMIT = 1n << 64n;
+/** A longer quotient repays the cost of a reciprocal. */
+const MAX_DIRECT_QUOTIENT_LENGTH = 2;
 
 function trimLeadingZeros(limbs: bigint[]): Limbs {
   while (limbs[limbs.length - 1] === 0n) limbs.pop();
   return limbs;
 }
 
-/** Converts column sums, each in [0, 2^2047) and least significant first, to limbs. */
+/** Converts column sums, each in [0, 2^2046) and least significant first, to limbs. */
 export function propagateCarries(columns: readonly bigint[]): Limbs {
   chargeWork(columns.length * LIMB_COST.carry);
   const limbs: bigint[] = [];
   let carry = 0n;
   for (let index = 0; index < columns.length || carry >= LIMB_BASE; index++) {
     const sum = (columns[index] ?? 0n) + carry;
-    carry = (sum * BASE_RECIPROCAL) >> RECIPROCAL_SHIFT;
+    carry = ((sum >> DIVIDEND_SHIFT) * BASE_RECIPROCAL) >> PRODUCT_SHIFT;
     let limb = sum - carry * LIMB_BASE;
     if (limb >= LIMB_BASE) {
       limb -= LIMB_BASE;
@@ -78,33 +93,46 @@ export function subtractLimbs(left: Limbs, right: Limbs): Limbs {
   return trimLeadingZeros(limbs);
 }
 
-export function multiplyLimbs(left: Limbs, right: Limbs): Limbs {
+function sumProductColumns(left: Limbs, right: Limbs): bigint[] {
   chargeWork(left.length * right.length * LIMB_COST.multiply);
   const columns: bigint[] = [];
   for (let column = 0; column < left.length + right.length - 1; column++) {
-    const lastIndex = Math.min(column, left.length - 1);
+    const firstIndex = column < right.length ? 0 : column - right.length + 1;
     let sum = 0n;
-    for (let index = Math.max(0, column - right.length + 1); index <= lastIndex; index++) {
+    for (let index = firstIndex; index <= column && index < left.length; index++) {
       sum += (left[index] ?? 0n) * (right[column - index] ?? 0n);
     }
     columns.push(sum);
   }
-  return propagateCarries(columns);
+  return columns;
 }
 
-/** Takes half the products of `multiplyLimbs`, since each pair of distinct limbs occurs twice. */
-export function squareLimbs(limbs: Limbs): Limbs {
+/** Takes half the products of `sumProductColumns`, since each pair of limbs occurs twice. */
+function sumSquareColumns(limbs: Limbs): bigint[] {
   chargeWork(((limbs.length * (limbs.length + 1)) / 2) * LIMB_COST.multiply);
   const columns: bigint[] = [];
   for (let column = 0; column < 2 * limbs.length - 1; column++) {
+    const firstIndex = column < limbs.length ? 0 : column - limbs.length + 1;
     let sum = 0n;
-    for (let index = Math.max(0, column - limbs.length + 1); 2 * index < column; index++) {
+    for (let index = firstIndex; 2 * index < column; index++) {
       sum += (limbs[index] ?? 0n) * (limbs[column - index] ?? 0n);
     }
     const middleLimb = column % 2 === 0 ? (limbs[column / 2] ?? 0n) : 0n;
     columns.push(2n * sum + middleLimb * middleLimb);
   }
-  return propagateCarries(columns);
+  return columns;
+}
+
+export function multiplyLimbs(left: Limbs, right: Limbs): Limbs {
+  if (left.length === 0 || right.length === 0) return [];
+  if (left[0] === 0n || right[0] === 0n) {
+    // Powers of ten are common and consist of zero limbs, which need no multiplication.
+    const leftZeroCount = left.findIndex((limb) => limb !== 0n);
+    const rightZeroCount = right.findIndex((limb) => limb !== 0n);
+    const product = multiplyLimbs(left.slice(leftZeroCount), right.slice(rightZeroCount));
+    return shiftLimbs(product, leftZeroCount + rightZeroCount);
+  }
+  return propagateCarries(left === right ? sumSquareColumns(left) : sumProductColumns(left, right));
 }
 
 /** Multiplies by LIMB_BASE^`limbCount`. A negative `limbCount` discards the lowest limbs. */
@@ -119,24 +147,48 @@ function joinLeadingLimbs(limbs: Limbs, startIndex: number): bigint {
   return limbs.slice(startIndex).reduceRight((value, limb) => value * LIMB_BASE + limb, 0n);
 }
 
+/**
+ * Returns a function that estimates `remainder`/`divisor` from their leading limbs, for a
+ * `remainder` below `divisor` × LIMB_BASE. The estimate is too large by at most two.
+ */
+function createQuotientEstimator(
+  divisor: Limbs,
+  quotientLength: number,
+): (remainder: Limbs) => bigint {
+  const headLength = Math.min(divisor.length, 2);
+  const headIndex = divisor.length - headLength;
+  const divisorHead = joinLeadingLimbs(divisor, headIndex);
+  if (quotientLength <= MAX_DIRECT_QUOTIENT_LENGTH) {
+    return (remainder) => {
+      const quotient = joinLeadingLimbs(remainder, headIndex) / divisorHead;
+      chargeWork(
+        quotient < SHORT_QUOTIENT_LIMIT ? LIMB_COST.estimate : headLength * LIMB_COST.divide,
+      );
+      return quotient;
+    };
+  }
+  // One division for a reciprocal, rounded up, then serves every quotient limb.
+  chargeWork(3 * LIMB_COST.divide + quotientLength * LIMB_COST.estimate);
+  const shift = BigInt(MAX_LIMB_BIT_COUNT * (headLength + 1));
+  const reciprocal = (1n << shift) / divisorHead + 1n;
+  return (remainder) => (joinLeadingLimbs(remainder, headIndex) * reciprocal) >> shift;
+}
+
 /** Long division, one quotient limb at a time. Requires a nonzero `divisor`. */
 export function divideLimbs(
   dividend: Limbs,
   divisor: Limbs,
 ): { quotient: Limbs; remainder: Limbs } {
-  const headIndex = Math.max(0, divisor.length - 2);
-  const divisorHead = joinLeadingLimbs(divisor, headIndex);
   const quotientLength = Math.max(0, dividend.length - divisor.length + 1);
+  const estimateQuotient = createQuotientEstimator(divisor, quotientLength);
   const quotient: bigint[] = [];
   let remainder: Limbs = dividend.slice(quotientLength);
 
   for (let index = quotientLength - 1; index >= 0; index--) {
-    remainder = trimLeadingZeros([dividend[index] ?? 0n, ...remainder]);
-    // An estimate from the two leading limbs of `divisor` is exact or too large by one.
-    chargeWork(LIMB_COST.estimate);
-    let quotientLimb = joinLeadingLimbs(remainder, headIndex) / divisorHead;
-    let product = multiplyLimbs(divisor, [quotientLimb]);
-    if (compareLimbs(product, remainder) > 0) {
+    remainder = trimLeadingZeros([dividend[index] ?? 0n].concat(remainder));
+    let quotientLimb = estimateQuotient(remainder);
+    let product = propagateCarries(sumProductColumns(divisor, [quotientLimb]));
+    while (compareLimbs(product, remainder) > 0) {
       quotientLimb -= 1n;
       product = subtractLimbs(product, divisor);
     }

@@ -1,89 +1,163 @@
-export type UnaryOperator = 'negate' | 'percent';
+import { foldNegation, foldOperator } from './constantFolding';
+import type { BinaryOperator, Instruction, Literal, Stack } from './instruction';
 
-export type BinaryOperator =
-  | 'add'
-  | 'subtract'
-  | 'addPercent'
-  | 'subtractPercent'
-  | 'multiply'
-  | 'divide'
-  | 'percentOf'
-  | 'power'
-  | 'root';
-
-/** A decimal number: `digits` × 10^−`fractionLength`. */
-export interface Literal {
-  digits: string;
-  fractionLength: number;
-}
-
-export type Instruction = Literal | UnaryOperator | BinaryOperator;
-
-interface StackEntry {
-  /** null marks an open parenthesis. */
-  operator: UnaryOperator | BinaryOperator | null;
+interface Operator {
+  name: 'negate' | BinaryOperator;
   precedence: number;
 }
 
 interface ParserState {
-  output: Instruction[];
-  operatorStack: StackEntry[];
+  text: string;
+  index: number;
+  output: Stack<Instruction> | null;
+  /** A null item marks an open parenthesis. */
+  operators: Stack<Operator | null> | null;
   /** The last operand in `output` is `y%`, with an optional sign and no enclosing parentheses. */
   isPercentTerm: boolean;
 }
 
-const OPEN_PARENTHESIS: StackEntry = { operator: null, precedence: 0 };
-const ADD: StackEntry = { operator: 'add', precedence: 1 };
-const SUBTRACT: StackEntry = { operator: 'subtract', precedence: 1 };
-const MULTIPLY: StackEntry = { operator: 'multiply', precedence: 2 };
-const DIVIDE: StackEntry = { operator: 'divide', precedence: 2 };
-const PERCENT_OF: StackEntry = { operator: 'percentOf', precedence: 3 };
-const NEGATE: StackEntry = { operator: 'negate', precedence: 4 };
-const POWER: StackEntry = { operator: 'power', precedence: 5 };
-const ROOT: StackEntry = { operator: 'root', precedence: 5 };
+const ADD: Operator = { name: 'add', precedence: 1 };
+const SUBTRACT: Operator = { name: 'subtract', precedence: 1 };
+const MULTIPLY: Operator = { name: 'multiply', precedence: 2 };
+const DIVIDE: Operator = { name: 'divide', precedence: 2 };
+const PERCENT_OF: Operator = { name: 'percentOf', precedence: 3 };
+const NEGATE: Operator = { name: 'negate', precedence: 4 };
+const POWER: Operator = { name: 'power', precedence: 5 };
+const ROOT: Operator = { name: 'root', precedence: 5 };
 
-const INFIX_OPERATORS: Record<string, StackEntry> = {
-  '+': ADD,
-  '−': SUBTRACT,
-  '×': MULTIPLY,
-  '÷': DIVIDE,
-  '^': POWER,
-  '√': ROOT,
+const PERCENT_OPERATORS: Partial<Record<BinaryOperator, BinaryOperator>> = {
+  add: 'addPercent',
+  subtract: 'subtractPercent',
 };
 
-const SQUARE_ROOT_INDEX: Literal = { digits: '2', fractionLength: 0 };
-const TOKEN_PATTERN = /[\d.]+|[^]/g;
-const OPERAND_START_PATTERN = /^[\d.(]/;
+const ZERO_CHAR_CODE = 48;
+const POINT_CHAR_CODE = 46;
+const MAX_SAFE_DIGIT_COUNT = 15;
+const ONE_HUNDREDTH: Literal = { significand: 1, fractionLength: 2 };
+const SQUARE_ROOT_INDEX: Literal = { significand: 2, fractionLength: 0 };
 
-function parseLiteral(token: string): Literal | null {
-  if (!/^(\d+\.?\d*|\.\d+)$/.test(token)) return null;
-  const pointIndex = token.indexOf('.');
-  if (pointIndex < 0) return { digits: token, fractionLength: 0 };
-  return { digits: token.replace('.', ''), fractionLength: token.length - pointIndex - 1 };
+function getInfixOperator(character: string | undefined): Operator | null {
+  switch (character) {
+    case '+':
+      return ADD;
+    case '−':
+      return SUBTRACT;
+    case '×':
+      return MULTIPLY;
+    case '÷':
+      return DIVIDE;
+    case '^':
+      return POWER;
+    case '√':
+      return ROOT;
+    default:
+      return null;
+  }
 }
 
-function emitInstruction(state: ParserState, instruction: Instruction): void {
-  if (state.isPercentTerm && instruction === 'add') state.output.push('addPercent');
-  else if (state.isPercentTerm && instruction === 'subtract') state.output.push('subtractPercent');
-  else state.output.push(instruction);
-  if (instruction !== 'negate') state.isPercentTerm = instruction === 'percent';
+/** Whether `character` is a digit, a decimal point or an open parenthesis. */
+function startsOperand(character: string | undefined): boolean {
+  return character !== undefined && '0123456789.('.includes(character);
+}
+
+function emitLiteral(state: ParserState, literal: Literal): void {
+  state.output = { top: literal, rest: state.output };
+  state.isPercentTerm = false;
+}
+
+/** Keeps `isPercentTerm`, so that the sign in `100+−10%` belongs to the rate. */
+function emitNegation(state: ParserState): void {
+  state.output = foldNegation(state.output) ?? { top: 'negate', rest: state.output };
+}
+
+function emitPercent(state: ParserState): void {
+  emitLiteral(state, ONE_HUNDREDTH);
+  emitBinaryOperator(state, 'multiply');
+  state.isPercentTerm = true;
+}
+
+function emitBinaryOperator(state: ParserState, name: BinaryOperator): void {
+  const operator = (state.isPercentTerm && PERCENT_OPERATORS[name]) || name;
+  state.output = foldOperator(state.output, operator) ?? { top: operator, rest: state.output };
+  state.isPercentTerm = false;
 }
 
 /** Emits the stacked operators of at least `minPrecedence`, up to the innermost open parenthesis. */
 function flushOperators(state: ParserState, minPrecedence: number): void {
-  const { operatorStack } = state;
-  let entry = operatorStack[operatorStack.length - 1];
-  while (entry?.operator && entry.precedence >= minPrecedence) {
-    emitInstruction(state, entry.operator);
-    operatorStack.pop();
-    entry = operatorStack[operatorStack.length - 1];
+  while (state.operators?.top && state.operators.top.precedence >= minPrecedence) {
+    const { name } = state.operators.top;
+    if (name === 'negate') emitNegation(state);
+    else emitBinaryOperator(state, name);
+    state.operators = state.operators.rest;
   }
 }
 
-function pushInfixOperator(state: ParserState, entry: StackEntry): void {
-  const isRightAssociative = entry === POWER || entry === ROOT;
-  if (!isRightAssociative) flushOperators(state, entry.precedence);
-  state.operatorStack.push(entry);
+function pushOperator(state: ParserState, operator: Operator | null): void {
+  state.operators = { top: operator, rest: state.operators };
+}
+
+/** Reads digits with at most one decimal point. Returns false if there is no such number. */
+function readLiteral(state: ParserState): boolean {
+  const { text, index: startIndex } = state;
+  let value = 0;
+  let pointIndex = -1;
+  let index = startIndex;
+  for (; ; index++) {
+    const charCode = text.charCodeAt(index);
+    const digit = charCode - ZERO_CHAR_CODE;
+    if (digit >= 0 && digit <= 9) value = value * 10 + digit;
+    else if (charCode !== POINT_CHAR_CODE) break;
+    else if (pointIndex < 0) pointIndex = index;
+    else return false;
+  }
+  const digitCount = index - startIndex - (pointIndex < 0 ? 0 : 1);
+  if (digitCount === 0) return false;
+  state.index = index;
+  emitLiteral(state, {
+    significand:
+      digitCount <= MAX_SAFE_DIGIT_COUNT ? value : text.slice(startIndex, index).replace('.', ''),
+    fractionLength: pointIndex < 0 ? 0 : index - pointIndex - 1,
+  });
+  return true;
+}
+
+/** Reads signs, square root signs and open parentheses. */
+function readPrefixes(state: ParserState): void {
+  for (; ; state.index++) {
+    const character = state.text[state.index];
+    if (character === '(') pushOperator(state, null);
+    else if (character === '−') pushOperator(state, NEGATE);
+    else if (character === '√') {
+      emitLiteral(state, SQUARE_ROOT_INDEX);
+      pushOperator(state, ROOT);
+    } else if (character !== '+') return;
+  }
+}
+
+/** Reads postfix percent signs and closing parentheses. Returns false on an unmatched one. */
+function readSuffixes(state: ParserState): boolean {
+  for (; ; state.index++) {
+    const character = state.text[state.index];
+    if (character === ')') {
+      flushOperators(state, ADD.precedence);
+      if (!state.operators) return false;
+      state.operators = state.operators.rest;
+      state.isPercentTerm = false;
+    } else if (character === '%' && !startsOperand(state.text[state.index + 1])) {
+      emitPercent(state);
+    } else return true;
+  }
+}
+
+/** Reads the operator between two operands. With no sign between them, they multiply. */
+function readInfixOperator(state: ParserState): void {
+  const character = state.text[state.index];
+  const explicitOperator = character === '%' ? PERCENT_OF : getInfixOperator(character);
+  if (explicitOperator) state.index++;
+  const operator = explicitOperator ?? MULTIPLY;
+  const isRightAssociative = operator === POWER || operator === ROOT;
+  if (!isRightAssociative) flushOperators(state, operator.precedence);
+  pushOperator(state, operator);
 }
 
 /**
@@ -91,47 +165,22 @@ function pushInfixOperator(state: ParserState, entry: StackEntry): void {
  * The shunting-yard algorithm keeps nesting depth off the call stack.
  */
 export function parseExpression(text: string): Instruction[] | null {
-  const tokens = text.match(TOKEN_PATTERN) ?? [];
-  const state: ParserState = { output: [], operatorStack: [], isPercentTerm: false };
-  let isOperandExpected = true;
-
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index] ?? '';
-    if (!isOperandExpected) {
-      const infixOperator = INFIX_OPERATORS[token];
-      if (infixOperator) {
-        pushInfixOperator(state, infixOperator);
-        isOperandExpected = true;
-        continue;
-      }
-      if (token === '%') {
-        isOperandExpected = OPERAND_START_PATTERN.test(tokens[index + 1] ?? '');
-        if (isOperandExpected) pushInfixOperator(state, PERCENT_OF);
-        else emitInstruction(state, 'percent');
-        continue;
-      }
-      if (token === ')') {
-        flushOperators(state, ADD.precedence);
-        if (state.operatorStack.pop() !== OPEN_PARENTHESIS) return null;
-        state.isPercentTerm = false;
-        continue;
-      }
-      pushInfixOperator(state, MULTIPLY);
-      isOperandExpected = true;
-    }
-    if (token === '(') state.operatorStack.push(OPEN_PARENTHESIS);
-    else if (token === '−') state.operatorStack.push(NEGATE);
-    else if (token === '√') {
-      emitInstruction(state, SQUARE_ROOT_INDEX);
-      state.operatorStack.push(ROOT);
-    } else if (token !== '+') {
-      const literal = parseLiteral(token);
-      if (!literal) return null;
-      emitInstruction(state, literal);
-      isOperandExpected = false;
-    }
+  const state: ParserState = {
+    text,
+    index: 0,
+    output: null,
+    operators: null,
+    isPercentTerm: false,
+  };
+  for (;;) {
+    readPrefixes(state);
+    if (!readLiteral(state) || !readSuffixes(state)) return null;
+    if (state.index === text.length) break;
+    readInfixOperator(state);
   }
-
   flushOperators(state, ADD.precedence);
-  return isOperandExpected || state.operatorStack.length > 0 ? null : state.output;
+  if (state.operators) return null;
+  const instructions: Instruction[] = [];
+  for (let stack = state.output; stack; stack = stack.rest) instructions.push(stack.top);
+  return instructions.reverse();
 }

@@ -1,12 +1,6 @@
 // Exact fractions. A greatest common divisor costs far more than the operation that it simplifies,
 // so fractions are reduced only where that is cheap, or where the digit limit would refuse them.
-import {
-  findCommonDivisor,
-  findSafeGcd,
-  isSafeInteger,
-  QUICK_SEARCH_WORK,
-  THOROUGH_SEARCH_WORK,
-} from './commonDivisor';
+import { findCommonDivisor, findSafeGcd, isSafeInteger, type SearchEffort } from './commonDivisor';
 import { ArithmeticError } from './errors';
 import {
   addIntegers,
@@ -14,6 +8,7 @@ import {
   countDigits,
   divideIntegers,
   estimateLog10,
+  getDigitCountBound,
   getMagnitude,
   isNegative,
   isOdd,
@@ -34,6 +29,8 @@ export interface Rational {
 export const MAX_DIGIT_COUNT = 100_000;
 /** Leaves room for 50 fractional digits after the longest integer part. */
 const MAX_NUMERATOR_DIGIT_COUNT = MAX_DIGIT_COUNT + 50;
+/** Exceeds the floating-point error of an estimated digit count. */
+const LOG10_TOLERANCE = 1e-6;
 
 export const ONE: Rational = { numerator: 1n, denominator: 1n };
 
@@ -41,8 +38,13 @@ function throwResultTooLarge(): never {
   throw new ArithmeticError('resultTooLarge');
 }
 
+/** A fast precheck: if false, the two integers together are shorter than the digit limit. */
+function canReachDigitLimit(left: Integer, right: Integer): boolean {
+  return getDigitCountBound(left) + getDigitCountBound(right) > MAX_DIGIT_COUNT;
+}
+
 function isWithinDigitLimit({ numerator, denominator }: Rational): boolean {
-  if (typeof numerator === 'bigint' && typeof denominator === 'bigint') return true;
+  if (!canReachDigitLimit(numerator, denominator)) return true;
   if (countDigits(denominator) > MAX_DIGIT_COUNT) return false;
   const numeratorDigitCount = countDigits(numerator);
   if (numeratorDigitCount <= MAX_DIGIT_COUNT) return true;
@@ -59,14 +61,14 @@ export function enforceDigitLimit(value: Rational): Rational {
 
 /** Whether the operands' lengths alone show that their product is over the digit limit. */
 function isProductTooLarge(left: Integer, right: Integer): boolean {
-  if (typeof left === 'bigint' && typeof right === 'bigint') return false;
+  if (!canReachDigitLimit(left, right)) return false;
   return countDigits(left) + countDigits(right) - 1 > MAX_NUMERATOR_DIGIT_COUNT;
 }
 
-/** Reduces to lowest terms, unless finding the common divisor takes more than `maxWork`. */
-export function reduceRational(value: Rational, maxWork = THOROUGH_SEARCH_WORK): Rational {
+/** Reduces to lowest terms, unless finding the common divisor takes more than `effort`. */
+export function reduceRational(value: Rational, effort: SearchEffort = 'thorough'): Rational {
   if (value.denominator === 1n) return value;
-  const divisor = findCommonDivisor(value.numerator, value.denominator, maxWork);
+  const divisor = findCommonDivisor(value.numerator, value.denominator, effort);
   return {
     numerator: divideIntegers(value.numerator, divisor).quotient,
     denominator: divideIntegers(value.denominator, divisor).quotient,
@@ -87,6 +89,8 @@ export function invertRational({ numerator, denominator }: Rational): Rational {
 
 /** The ratio `left`/`right` of two denominators, reduced where that pays for itself. */
 function findDenominatorRatio(left: Integer, right: Integer): Rational {
+  const ratio = { numerator: left, denominator: right };
+  if (left === 1n || right === 1n) return ratio;
   if (isSafeInteger(left) && isSafeInteger(right)) {
     const divisor = findSafeGcd(Number(left), Number(right));
     return {
@@ -94,10 +98,9 @@ function findDenominatorRatio(left: Integer, right: Integer): Rational {
       denominator: BigInt(Number(right) / divisor),
     };
   }
-  const ratio = { numerator: left, denominator: right };
   // A short denominator adds few digits to a long one, so that division would cost more.
   if (isSafeInteger(left) || isSafeInteger(right)) return ratio;
-  return reduceRational(ratio, QUICK_SEARCH_WORK);
+  return reduceRational(ratio, 'quick');
 }
 
 /** Adds over a common denominator, given the denominators' ratio. Returns null if too large. */
@@ -170,7 +173,8 @@ function tryRaise({ numerator, denominator }: Rational, exponent: Integer): Rati
   }
   if (!isSafeInteger(exponent)) return null;
   const largerTerm = compareMagnitudes(numerator, denominator) > 0 ? numerator : denominator;
-  if (estimateLog10(largerTerm) * Number(exponent) > MAX_NUMERATOR_DIGIT_COUNT) return null;
+  const maxDigitCount = denominator === 1n ? MAX_DIGIT_COUNT : MAX_NUMERATOR_DIGIT_COUNT;
+  if (estimateLog10(largerTerm) * Number(exponent) > maxDigitCount + LOG10_TOLERANCE) return null;
   return {
     numerator: raiseInteger(numerator, Number(exponent)),
     denominator: raiseInteger(denominator, Number(exponent)),
@@ -182,7 +186,7 @@ export function raiseRational(base: Rational, exponent: Integer): Rational {
   if (exponent === 0n) return ONE;
   if (isNegative(exponent)) return raiseRational(invertRational(base), negateInteger(exponent));
   return enforceDigitLimit(
-    tryRaise(reduceRational(base, QUICK_SEARCH_WORK), exponent) ??
+    tryRaise(reduceRational(base, 'quick'), exponent) ??
       tryRaise(reduceRational(base), exponent) ??
       throwResultTooLarge(),
   );

@@ -1,21 +1,26 @@
 // n-th roots by Newton's method.
 import {
   addBalls,
+  containsZero,
   createExactBall,
   divideBalls,
   getOrderOfMagnitude,
   multiplyBalls,
   negateBall,
   raiseBall,
+  rescaleBall,
   type Ball,
 } from './ball';
 import {
   addIntegers,
   compareMagnitudes,
   countDigits,
+  divideIntegers,
   estimateLog10,
+  formatMagnitude,
   raiseInteger,
   shiftDigits,
+  subtractIntegers,
   type Integer,
 } from './integer';
 
@@ -23,6 +28,13 @@ const FLOAT_DIGIT_COUNT = 15.5;
 const GUARD_DIGIT_COUNT = 3;
 /** An integer root below 10^MAX_FLOAT_ROOT_LOG10 is found with floats alone. */
 const MAX_FLOAT_ROOT_LOG10 = 12;
+/** Above this, `refineRoot` is faster, because its divisions are half as long. */
+const MAX_INTEGER_SQUARE_ROOT_PRECISION = 1000;
+
+/** Converts through a string, since Hermes 0.12 gets Number(bigint) wrong from 2^63. */
+function convertToFloat(magnitude: Integer): number {
+  return Number(formatMagnitude(magnitude));
+}
 
 /** Converts a finite float, times 10^`exponent`, to a ball with 17 significant digits. */
 function convertFloatToBall(value: number, exponent: number): Ball {
@@ -32,7 +44,7 @@ function convertFloatToBall(value: number, exponent: number): Ball {
 
 /** A first estimate of the root, from the radicand's base-10 logarithm. */
 function estimateRoot(radicandLog10: number, index: bigint): Ball {
-  const rootLog10 = radicandLog10 / Number(index.toString());
+  const rootLog10 = radicandLog10 / convertToFloat(index);
   if (Math.abs(rootLog10) > 0.1) {
     const exponent = Math.floor(rootLog10);
     return convertFloatToBall(Math.pow(10, rootLog10 - exponent), exponent);
@@ -58,7 +70,7 @@ function refineRoot(radicand: Ball, index: bigint, estimate: Ball, precision: nu
   if (!power) return null;
   const residual = addBalls(radicand, negateBall(power), fullPrecision);
   const divisor = multiplyBalls(power, createExactBall(index), correctionPrecision);
-  if (compareMagnitudes(divisor.midpoint, divisor.radius) <= 0) return null;
+  if (containsZero(divisor)) return null;
   const step = divideBalls(residual, divisor, correctionPrecision);
   const stepOrder = getOrderOfMagnitude(step);
   if (stepOrder + indexDigitCount >= 0) return null;
@@ -69,11 +81,35 @@ function refineRoot(radicand: Ball, index: bigint, estimate: Ball, precision: nu
   return addBalls(addBalls(estimate, correction, fullPrecision), error, fullPrecision);
 }
 
+/** The square root of a positive `radicand`, with an error below 2. */
+function estimateSquareRoot(radicand: Integer): Integer {
+  const digitCount = countDigits(radicand);
+  if (digitCount <= 30) return BigInt(Math.round(Math.sqrt(convertToFloat(radicand))));
+  // The root of the leading digits is off by less than 3×10^shift. A Newton step squares that
+  // error and divides it by twice the root, which leaves less than 0.1 before truncation.
+  const shift = Math.floor((digitCount - 1) / 4) - 1;
+  const estimate = shiftDigits(estimateSquareRoot(shiftDigits(radicand, -2 * shift)), shift);
+  const sum = addIntegers(estimate, divideIntegers(radicand, estimate).quotient);
+  return divideIntegers(sum, 2n).quotient;
+}
+
+/** The most common root, computed on integers in fewer operations than `refineRoot` takes. */
+function computeSquareRoot(radicand: Ball, precision: number): Ball {
+  const exponent = Math.floor(getOrderOfMagnitude(radicand) / 2) - precision;
+  const { midpoint, radius } = rescaleBall(radicand, 2 * exponent);
+  const root = estimateSquareRoot(midpoint);
+  // |√(a + α) − √a| ≤ |α|/√a. The 3 covers the error of `root` and the truncated quotient.
+  const propagatedError = divideIntegers(radius, subtractIntegers(root, 2n)).quotient;
+  return { midpoint: root, radius: addIntegers(propagatedError, 3n), exponent };
+}
+
 /**
  * Encloses the `index`-th root of a positive `radicand`, to about `precision` digits.
  * Returns null if `radicand` is too wide for that.
  */
 export function computeRoot(radicand: Ball, index: bigint, precision: number): Ball | null {
+  if (index === 2n && precision <= MAX_INTEGER_SQUARE_ROOT_PRECISION)
+    return computeSquareRoot(radicand, precision);
   const radicandLog10 = estimateLog10(radicand.midpoint, radicand.exponent);
   const estimatePrecision = FLOAT_DIGIT_COUNT - Math.log10(1 + Math.abs(radicandLog10));
   // Each step doubles the number of correct digits, so only the last needs the full precision.
@@ -108,7 +144,7 @@ function findNearestRoot(radicand: Integer, index: bigint, rootLog10: number): I
 /** The `index`-th root of a non-negative `radicand` if it is an integer, otherwise null. */
 export function findIntegerRoot(radicand: Integer, index: bigint): Integer | null {
   if (radicand === 0n || radicand === 1n) return radicand;
-  const exponent = Number(index.toString());
+  const exponent = convertToFloat(index);
   const candidate = findNearestRoot(radicand, index, estimateLog10(radicand) / exponent);
   if (candidate === null) return null;
   return compareMagnitudes(raiseInteger(candidate, exponent), radicand) === 0 ? candidate : null;
