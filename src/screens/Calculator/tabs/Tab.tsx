@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/spacing';
+import { MAX_CONTROL_FONT_SCALE } from '../../../constants/typography';
+import { createThemedStyles } from '../../../hooks/createThemedStyles';
+import { useScreenCommands } from './useScreenCommands';
+import type { ScreenTab } from './useScreenTabs';
+
+interface TabProps {
+  readonly tab: ScreenTab;
+  readonly onMeasure: (width: number) => void;
+}
+
+/** Keeps part of both neighbours of the active tab visible. */
+const MAX_WIDTH_RATIO = 0.32;
+
+export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  const { activateScreen, activateAdjacentScreen, confirmDeletion } = useScreenCommands();
+  const renameScreen = (): void => navigation.navigate('RenameScreen', { screenId: id });
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t('screens.tab', { name: label })}
+      aria-selected={isActive}
+      onPress={isActive ? renameScreen : () => activateScreen(id)}
+      onLongPress={() => confirmDeletion(id)}
+      onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}
+      customActions={[
+        { name: 'next', label: t('screens.next'), onPerform: () => activateAdjacentScreen(1) },
+        {
+          name: 'previous',
+          label: t('screens.previous'),
+          onPerform: () => activateAdjacentScreen(-1),
+        },
+        { name: 'rename', label: t('common.rename'), onPerform: renameScreen },
+        { name: 'delete', label: t('common.delete'), onPerform: () => confirmDeletion(id) },
+      ]}
+      style={[styles.target, { maxWidth }]}
+    >
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <Text
+          variant="secondaryLabel"
+          color={isActive ? 'accentText' : 'mutedText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          isCentered
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { height: TOUCH_TARGET_SIZE, paddingHorizontal: 3, paddingVertical: 5 },
+  pill: {
+    flex: 1,
+    minWidth: 42,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  activePill: { borderColor: colors.accent, backgroundColor: colors.operatorKey },
+}));

@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { IconButton } from '../../../components/IconButton';
+import { useInterfaceLocale } from '../../../contexts/LocaleContext';
+import { useElementSize } from '../../../hooks/useElementSize';
+import { Tab } from './Tab';
+import { useScreenCommands } from './useScreenCommands';
+import { useScreenTabs, type ScreenTab } from './useScreenTabs';
+
+const SWIPE_ACTIVATION_DISTANCE = 16;
+const MIN_SWIPE_DISTANCE = 32;
+
+/** The horizontal offset of the active tab's centre; `tabs` run from left to right. */
+function getActiveTabCenter(
+  tabs: readonly ScreenTab[],
+  tabWidths: Readonly<Record<string, number>>,
+): number {
+  let offset = 0;
+  for (const { id, isActive } of tabs) {
+    const width = tabWidths[id] ?? 0;
+    if (isActive) return offset + width / 2;
+    offset += width;
+  }
+  return offset;
+}
+
+/** A swipe switches screens, so the strip scrolls only to keep the active tab centred. */
+export function TabStrip(): ReactNode {
+  const { t } = useTranslation();
+  const isRtl = useInterfaceLocale().direction === 'rtl';
+  const tabs = useScreenTabs();
+  const { activateAdjacentScreen, addScreen } = useScreenCommands();
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewport, handleLayout] = useElementSize({ width: 0, height: 0 });
+  const [tabWidths, setTabWidths] = useState<Readonly<Record<string, number>>>({});
+
+  const centerOffset = getActiveTabCenter(isRtl ? [...tabs].reverse() : tabs, tabWidths);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, centerOffset - viewport.width / 2) });
+  }, [centerOffset, viewport.width]);
+
+  const swipeGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('tab-strip-swipe')
+        .runOnJS(true)
+        .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+        .onEnd(({ translationX }, isSuccessful) => {
+          if (!isSuccessful || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+          activateAdjacentScreen(Math.sign(translationX) * (isRtl ? 1 : -1));
+        }),
+    [activateAdjacentScreen, isRtl],
+  );
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View collapsable={false} style={styles.strip}>
+        <ScrollView
+          ref={scrollRef}
+          role="tablist"
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          onLayout={handleLayout}
+          style={styles.viewport}
+          contentContainerStyle={isRtl && styles.reversedTabs}
+        >
+          {tabs.map((tab) => (
+            <Tab
+              key={tab.id}
+              tab={tab}
+              onMeasure={(width) => setTabWidths((widths) => ({ ...widths, [tab.id]: width }))}
+            />
+          ))}
+        </ScrollView>
+        <IconButton icon="add" label={t('screens.add')} onPress={addScreen} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  // Scroll offsets differ between platforms in a right-to-left view, so the row is reversed instead.
+  viewport: { flexGrow: 0, flexShrink: 1, direction: 'ltr' },
+  reversedTabs: { flexDirection: 'row-reverse' },
+});
