@@ -2,6 +2,7 @@ import { listAlternatives } from './lexicon/forms';
 import { Lexicon } from './lexicon/lexicon';
 import type { TrieNode } from './lexicon/lexicon';
 import { addNumberWords } from './numbers/numberWords';
+import { ABSOLUTE_DIFFERENCE } from './phrases/expression';
 import { addPatterns, createPatternNode } from './phrases/patternTree';
 import type { PatternNode } from './phrases/patternTree';
 import type { Forms, PatternsByFormula, WordTable } from './wordTable';
@@ -47,7 +48,7 @@ function validateVariables(formula: string, pattern: string, mayOmitFirst: boole
     (variable) => formula.includes(variable) !== pattern.includes(`{${variable}`),
   );
   const isValid = variables.length === 0 || (mayOmitFirst && variables.join() === 'a');
-  if (!isValid || !/^[abc\d.+−×÷^√%()]+$/.test(formula)) {
+  if (!isValid || !(formula === ABSOLUTE_DIFFERENCE || /^[abc\d.+−×÷^√%()]+$/.test(formula))) {
     throw new SyntaxError(`Formula "${formula}" is not canonical or does not fit "${pattern}"`);
   }
 }

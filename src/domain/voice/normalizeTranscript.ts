@@ -4,7 +4,7 @@ import { foldLetters, foldSeparators } from './lexicon/foldText';
 import { TokenLattice } from './lexicon/tokenize';
 import { loadGrammar } from './loadLanguage';
 import { parseCalculation } from './phrases/calculationParser';
-import { LAST_RESULT } from './phrases/expression';
+import { LAST_RESULT, UNDECIDED } from './phrases/expression';
 
 const MAX_TRANSCRIPT_LENGTH = 5000;
 const COMPARISON_FRACTION_DIGITS = 30;
@@ -42,7 +42,7 @@ function evaluateReading(reading: string): string | null {
  */
 function chooseReading(readings: readonly string[]): string | null {
   const reading = readings.find((text) => text.startsWith(LAST_RESULT)) ?? readings[0];
-  if (reading === undefined) return null;
+  if (reading === undefined || reading.includes(UNDECIDED)) return null;
   if (readings.length > 1) {
     const values = new Set(readings.map(evaluateReading));
     if (values.size > 1 || values.has(null)) return null;

@@ -16,7 +16,8 @@ export type FormsByValue = Readonly<Record<number | string, Forms>>;
 /**
  * Maps a formula in canonical text, over the variables a, b and c, to the ways of saying it:
  * `{ 'a−b': 'subtract {b} from {a}' }`. A pattern is `Forms` with slots, which stand between
- * spaces and outside any group. A slot can name a `SlotType`: `{b:ordinal}`.
+ * spaces and outside any group. A slot can name a `SlotType`: `{b:ordinal}`. The formula
+ * `|a−b|` subtracts the smaller operand from the larger.
  */
 export type PatternsByFormula = Readonly<Record<string, Forms>>;
 
@@ -59,6 +60,8 @@ export interface NumberTable {
   /** A last digit directly after a scale counts in the next lower position: 一万二 is 12000. */
   readonly hasElidedScale?: boolean;
   readonly decimalPoints: Forms;
+  /** Decimal points that give way to a phrase with the same word: tres *con* cinco. */
+  readonly ambiguousDecimalPoints?: Forms;
   /** Digits that count only after the decimal point: "oh". */
   readonly decimalDigits?: FormsByValue;
   /** A number's sign. List a word here and under `operators.subtract` when it is both. */
@@ -120,6 +123,8 @@ export interface SpeechTable {
 export interface WordTable {
   /** Decides how the written form `1,250` is read. */
   readonly decimalSeparator: DecimalSeparator;
+  /** Thousands are usually grouped with spaces, so `25 300` is one number rather than refused. */
+  readonly groupsWithSpaces?: boolean;
   /** Any two words may follow each other without a space, so affixes need no mark. */
   readonly isUnspaced?: boolean;
   /** Diacritics must match, unless the whole transcript has none. For tone marks. */

@@ -119,13 +119,17 @@ function createTerms(): PatternsByFormula {
       `{a} mit {b:percent} ${tax}`,
     ],
     'a−b': [
-      `(differenz|unterschied) (zwischen|von|aus|der) ${numbers} {a:expression} (und|minus) {b}`,
+      `differenz (von|aus|der) ${numbers} {a:expression} (und|minus) {b}`,
       '{b} weniger als {a}',
       `{b:percent} ${discount} (auf|von|bei) {a}`,
       `{a} [mit|bei|nach|minus|abzüglich|weniger] {b:percent} ${discount}`,
       '{a} (nach abzug|mit einem rabatt) von {b}',
     ],
-    'a÷b': `(quotient[en]|verhältnis) ${of} {a:expression} (und|zu|durch) {b}`,
+    '|a−b|': `(differenz|unterschied|abstand) zwischen ${numbers} {a:expression} und {b}`,
+    'a÷b': [
+      `(quotient[en]|verhältnis) ${of} {a:expression} (und|zu|durch) {b}`,
+      `{b:ordinal} teil ${of} {a}`,
+    ],
     a: [
       `(summe|gesamtsumme) [${of}] ${numbers} {a:sum}`,
       `produkt [${of}] ${numbers} {a:product}`,
@@ -257,11 +261,11 @@ function createCommands(): PatternsByFormula {
   };
 }
 
-export function createGermanTable(): WordTable {
+export function createGermanTable(region: string): WordTable {
   const answer = '[das|die|der|den] (ergebnis|antwort|lösung|resultat|wert)';
   const calculate = '[aus|be|er|nach|vor][zu]rechn(e|en|est|et)';
   return {
-    decimalSeparator: 'comma',
+    decimalSeparator: region === 'CH' ? 'dot' : 'comma',
     numbers: createNumbers(),
     operators: {
       add: 'plus|zuzüglich|zzgl|addiert (mit|zu)|und dazu',
@@ -289,14 +293,15 @@ export function createGermanTable(): WordTable {
       '(kannst|könntest|würdest|können|könnten|würden|weißt|wissen) (du|sie) [mir|uns] [bitte] [mal]|kann[st]|muss|müsste|soll',
       '(sag[e|en]|verrat[e|en]|nenn[e|en]|zeig[e|en]|gib|geben|hilf|helfen) [sie] [mir|uns] [bitte|doch] [mal]',
       '([be|er]rechne[n|t|st]|ausrechnen|lös[e|en]|bestimm[e|en]|ermittle|ermitteln|finde|bilde|zieh[e]|nimm) [sie] [mir] [bitte|doch] [mal] [aus]',
-      'möchte|will|würde|wüsste|brauche|bräuchte|wissen|frage mich|mich (interessiert|würde interessieren)|hätte|lass uns',
+      'hilfe|helfen|helfe|beim|möchte|will|würde|wüsste|brauche|bräuchte|wissen|frage mich|mich (interessiert|würde interessieren)|hätte|lass uns',
       `${answer} [von|für|auf|zu|aus|der]|[be]antworte [auf]`,
       '[die|der|diese|dieser|folgende] (gleichung|aufgabe|rechnung|rechenaufgabe)|folgendes',
     ],
     closings: [
       'bitte|danke [schön|dir|sehr]|vielen dank|für (mich|uns)|genau|ungefähr|eigentlich|insgesamt|denn|noch mal|schnell|kurz',
       'ist|sind|gleich|ergibt|ergeben|macht|machen|gibt|beträgt|lautet|wird|das|was|wieviel|[he]raus|[he]rauskommt|kommt',
-      `${calculate}|aus|lösen|sagen|nennen|verraten|bestimmen|ermitteln|ziehen|wissen|helfen|bilden|übrig|bleibt`,
+      `[zu] ${calculate}|aus|übrig|bleibt|bleiben|sein|kannst|könntest|würdest|können|ergäbe|wäre|dann`,
+      '[zu] (lösen|sagen|nennen|verraten|bestimmen|ermitteln|ziehen|wissen|helfen|bilden|zeigen|geben|finden)|heraus[zu]finden',
       answer,
     ],
     examples: [

@@ -61,8 +61,8 @@ function createTerms(): PatternsByFormula {
     'a×(b÷10+c÷100)': `{a} の {b:number} ${tenth} {c:number} (分|ぶ)`,
     'a−b': [
       `{a} ${of} {b:percent} ${off}`,
-      `{a} の {b:number} ${off}`,
-      '{a} と {b} [と] の (差|差額)',
+      '{a} (の|から) {b:number} (引き|引|オフ|値引き)',
+      '{a} (の|から) {b:number} 円割引[き]',
       '{a} より {b} (少ない|小さい) [数]',
     ],
     'a+b': [
@@ -72,6 +72,7 @@ function createTerms(): PatternsByFormula {
     ],
     'a−(b×10)%': `{a} ${of} {b:number} ${tenth} (${off}|引き)`,
     'a+(b×10)%': `{a} の {b:number} ${tenth} ${more}`,
+    '|a−b|': '{a} と {b} [と] の (差|差額|違い)',
     'a÷b': '{a} と {b} [と] の 商',
     a: [
       '{a:sum} [と] の (合計|和|総和|足し算|トータル)',
@@ -103,25 +104,29 @@ function createCommands(): PatternsByFormula {
   const multiply = `(${ichidan('掛け|かけ|掛け合わせ|かけ合わせ|かけあわせ|乗じ')}|${suru('乗算|掛け算|かけ算')})`;
   const divide = `(${ru('割|わ')}|${ichidan('分け')}|${suru('除算|割り算|割り勘')})`;
   const make = `[に]${suru('')}`;
+  // Without を, a step needs a finished verb form: 12かける is an unfinished product.
   return {
     'a+b': [
       `{a} (に|と|へ) {b} [を] ${add}`,
       `{a} を {b} (に|と) ${add}`,
       `{a} を {b} ${su('増や')}`,
-      `[に] {b} [を] ${add}`,
+      `[に] {b} を ${add}`,
+      '{b} (足|た)(して|したら)|{b} プラスして',
       `{a} を {b:percent} ${suru('アップ|値上げ|増しに')}`,
     ],
     'a−b': [
       `{a} (から|より) {b} [を] ${subtract}`,
       `{b} を {a} から ${subtract}`,
       `{a} を {b} ${su('減ら')}`,
-      `[から] {b} [を] ${subtract}`,
+      `[から] {b} を ${subtract}`,
+      '{b} (引|ひ)(いて|いたら)|{b} マイナスして',
       `{a} を {b:percent} ${suru('割引|値引き|値下げ|オフ[に]|引きに')}`,
     ],
     'a×b': [
       `{a} (に|と) {b} [を] ${multiply}`,
       `{a} を {b} (に|で|と) ${multiply}`,
-      `[に] {b} [を] ${multiply}`,
+      `[に] {b} を ${multiply}`,
+      '{b} (掛け|かけ)(て|たら)',
       `{a} を {b} 倍 [${make}]`,
       `{b} 倍 [${make}]`,
       `{a} を {b:fraction} ${make}`,
@@ -136,6 +141,7 @@ function createCommands(): PatternsByFormula {
     ],
     a: [`{a:sum} [を] [全部] ${add}`, `{a:product} [を] [全部] ${multiply}`],
     'a^b': [`{a} を {b} 乗 [${make}]`, `{b} 乗 [${make}]`],
+    'a−(b×10)%': `{a} (を|から) {b:number} 割 (引き|引)${make}`,
     'a×2': [`{a} を 倍 ${make}`, `倍 ${make}`],
   };
 }
@@ -163,10 +169,10 @@ export function createJapaneseTable(): WordTable {
     ],
     listJoiners: 'と',
     particles: 'つ',
-    currencies: { '¥': '円', $: 'ドル', '€': 'ユーロ' },
+    currencies: { '¥': '[何]円', $: 'ドル', '€': 'ユーロ' },
     leadIns: [
       'ねえ|ねぇ|ねー|あの[う|ー]|え[ー|っ|ーっ]と|ええと|じゃあ|では|それでは|それじゃ|すみません|すいません|ちょっと|ちなみに|ところで|オッケー|ok|はい',
-      '電卓|質問[です]|問題[です]|計算[して|を]|教えて|お願い[します]|ください|[次|この]の (計算|式|問題) [を]',
+      'いく(つ|ら)[に(なる|なります)|です]か|電卓|質問[です]|問題[です]|計算[して|を]|教えて|お願い[します]|ください|[次|この]の (計算|式|問題) [を]',
     ],
     closings: [
       'は|って|を|と|で|が|に|の|なら|だと|とは|では|には|ら|イコール|全部で|合わせて|だいたい|大体|約|一体|いったい',

@@ -28,6 +28,9 @@ export interface PatternElement {
   readonly isOptional: boolean;
 }
 
+// A hyphen marks an affix, except as a whole alternative, where it is the minus sign.
+const MINUS_SIGN_ALTERNATIVE = /(?:^|[([|])-(?:$|[)\]|])/;
+
 export function createEntry(numberWords: NumberWord[]): LexiconEntry {
   return {
     elementIds: [],
@@ -61,14 +64,14 @@ export class Lexicon {
     const id = this.elements.size;
     let isOptional = false;
     for (const spelling of expandForms(source)) {
-      // A hyphen marks an affix, except as an element of its own, where it is the minus sign.
-      const entry = source === '-' ? this.addKey(source) : this.addSpelling(spelling);
+      const isMinusSign = spelling === '-' && MINUS_SIGN_ALTERNATIVE.test(source);
+      const entry = isMinusSign ? this.addKey(spelling) : this.addSpelling(spelling);
       if (entry === null) {
         isOptional = true;
         continue;
       }
       addUnique(entry.elementIds, id);
-      if (source === '-' || !spelling.trim().startsWith('-')) addUnique(entry.wholeWordIds, id);
+      if (isMinusSign || !spelling.trim().startsWith('-')) addUnique(entry.wholeWordIds, id);
     }
     const element = { id, isOptional };
     this.elements.set(source, element);

@@ -149,8 +149,8 @@ export class TokenLattice {
     }
   }
 
-  /** Locales with a decimal dot do not group with spaces, so there `25 300` is two numbers. */
+  /** `25 300` may be two numbers, whereas `25 000`, `25 300 100` and `25 300,5` are one. */
   private isDoubtfulGrouping(source: string): boolean {
-    return this.table.decimalSeparator === 'dot' && source.includes(' ') && !source.includes(' 0');
+    return this.table.groupsWithSpaces !== true && /^\d+ [1-9]\d\d$/.test(source);
   }
 }

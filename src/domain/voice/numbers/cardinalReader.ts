@@ -3,7 +3,7 @@ import type { NumberTable } from '../wordTable';
 import { appendCardinal, appendScale } from './addends';
 import type { Addend, Joiner } from './addends';
 import type { NumberRole, NumberWord } from './numberWords';
-import { ONE, addRatios } from './ratio';
+import { ONE, addRatios, isInteger } from './ratio';
 
 export interface Cardinal {
   readonly last: Addend;
@@ -17,6 +17,7 @@ export interface WordMatch {
 }
 
 const TAIL_ROLES: ReadonlySet<NumberRole> = new Set([
+  'ambiguousDecimalPoint',
   'decimalPoint',
   'denominator',
   'denominatorLink',
@@ -110,7 +111,9 @@ export class CardinalReader {
           }
           break;
         case 'ordinalSuffix':
-          if (last !== null && joiner === undefined) results.push({ last, end, isOrdinal: true });
+          if (last !== null && joiner === undefined && isInteger(last.value)) {
+            results.push({ last, end, isOrdinal: true });
+          }
           break;
       }
     });

@@ -7,7 +7,7 @@ import type { NumberTable } from '../wordTable';
 import { appendCardinal, appendFraction, appendMixedFraction, sumAddends } from './addends';
 import type { Addend } from './addends';
 import { CardinalReader } from './cardinalReader';
-import type { Cardinal } from './cardinalReader';
+import type { Cardinal, WordMatch } from './cardinalReader';
 import { MAX_COMBINED_DIGITS } from './numberWords';
 import { formatDecimal, isInteger, parseRatio } from './ratio';
 import type { Ratio } from './ratio';
@@ -76,7 +76,7 @@ export class NumberReader {
     for (const { word, end } of cardinals.findWords(start, 'longNumber')) {
       this.addResult(createAtom(word.digits ?? ''), 'number', end, COSTS.number);
     }
-    this.addDecimals(null, start, COSTS.number);
+    this.addDecimals(null, cardinals.findWords(start, 'decimalPoint'), COSTS.number);
     for (const { value, end, cost } of this.readFractions(start)) {
       this.addResult(formatFraction(value), 'fraction', end, cost);
       const scaled = cardinals.extend(appendFraction(null, value), end).slice(1);
@@ -106,7 +106,9 @@ export class NumberReader {
     this.addCardinal(cardinal, cost);
     const { last, end } = cardinal;
     if (!isPlainInteger(cardinal) || !this.cardinals.hasTail(end)) return;
-    this.addDecimals(last, end, cost);
+    this.addDecimals(last, this.cardinals.findWords(end, 'decimalPoint'), cost);
+    const ambiguousPoints = this.cardinals.findWords(end, 'ambiguousDecimalPoint');
+    this.addDecimals(last, ambiguousPoints, cost + COSTS.linkedNumber);
     for (const fraction of this.readMixedFractions(end)) {
       const mixedNumber = appendMixedFraction(last, fraction.value, this.table);
       const fractionCost = fraction.cost - COSTS.number;
@@ -114,8 +116,8 @@ export class NumberReader {
     }
   }
 
-  private addDecimals(last: Addend | null, pointStart: number, cost: number): void {
-    for (const point of this.cardinals.findWords(pointStart, 'decimalPoint')) {
+  private addDecimals(last: Addend | null, points: readonly WordMatch[], cost: number): void {
+    for (const point of points) {
       const integer = last === null ? '0' : formatDecimal(sumAddends(last, this.table));
       for (const { digits, end } of this.readDecimalDigits(point.end)) {
         this.addResult(createAtom(`${integer}.${digits}`), 'number', end, cost);
@@ -205,12 +207,12 @@ export class NumberReader {
       }
       for (const link of cardinals.findWords(first.end, 'numeratorLink')) {
         for (const { value, end } of this.readIntegers(link.end)) {
-          addFraction(first.value, value, end, COSTS.linkedFraction);
+          addFraction(first.value, value, end, COSTS.number + COSTS.linkedNumber);
         }
       }
       for (const link of cardinals.findWords(first.end, 'denominatorLink')) {
         for (const { value, end } of this.readIntegers(link.end)) {
-          addFraction(value, first.value, end, COSTS.linkedFraction);
+          addFraction(value, first.value, end, COSTS.number + COSTS.linkedNumber);
         }
       }
     }

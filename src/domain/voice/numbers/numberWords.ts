@@ -19,6 +19,7 @@ const MARKER_ROLES = {
   tensJoiners: 'tensJoiner',
   scaleJoiners: 'scaleJoiner',
   decimalPoints: 'decimalPoint',
+  ambiguousDecimalPoints: 'ambiguousDecimalPoint',
   ordinalSuffixes: 'ordinalSuffix',
   numeratorLinks: 'numeratorLink',
   denominatorLinks: 'denominatorLink',

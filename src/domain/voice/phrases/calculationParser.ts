@@ -12,6 +12,8 @@ type StateKind =
   | 'leadIn'
   // The last result, before anything is applied to it.
   | 'lastResult'
+  // The last result, after a connector that may refer to it: "that".
+  | 'namedResult'
   // The calculation ends with an operand.
   | 'open'
   // As `open`, but a following × or ÷ would be ambiguous: "subtract 5 from 3 times 4".
@@ -24,6 +26,10 @@ type StateKind =
 type State = Candidate<StateKind>;
 
 const LAST_RESULT_ATOM = createAtom(LAST_RESULT);
+
+function isLastResult({ kind }: State): boolean {
+  return kind === 'lastResult' || kind === 'namedResult';
+}
 
 /** Parses a whole transcript from left to right: lead-ins, operators, commands and closings. */
 class CalculationParser {
@@ -81,8 +87,8 @@ class CalculationParser {
       this.addStart(end, cost + COSTS.phrase);
     }
     for (const operand of operands.readOperands(start)) {
-      if (operand.kind !== 'ordinal')
-        this.addState({ ...operand, cost: cost + operand.cost }, 'open');
+      if (operand.kind === 'ordinal') continue;
+      this.addState({ ...operand, cost: cost + operand.cost }, 'open');
     }
     const partial = { slotValues: [], cost };
     operands.matchWords(grammar.commands, start, partial, this.addCommand);
@@ -93,13 +99,18 @@ class CalculationParser {
     const { grammar, operands } = this;
     const { kind, end: start } = state;
     if (start === this.lattice.text.length) return;
-    const isAtStart = kind === 'lastResult';
+    const isAtStart = isLastResult(state);
     const endsWithOperand = kind === 'open' || kind === 'openSum';
     const unit = closeChain(state.expression);
 
     for (const { end } of this.matcher.findPhrases(grammar.connectors, start)) {
       const cost = state.cost + COSTS.phrase;
-      this.states.add({ expression: unit, kind: isAtStart ? kind : 'connected', end, cost });
+      this.states.add({
+        expression: unit,
+        kind: isAtStart ? 'namedResult' : 'connected',
+        end,
+        cost,
+      });
     }
     this.readOperator(state);
 
@@ -111,7 +122,8 @@ class CalculationParser {
       operands.matchWords(grammar.steps, start, step, this.addCommand);
     } else {
       operands.matchRest(grammar.steps, start, step, this.addCommand);
-      for (const term of operands.extendOperands([calculation])) {
+      const seeds = kind === 'lastResult' ? this.readPostfixTerms(calculation) : [calculation];
+      for (const term of operands.extendOperands(seeds)) {
         if (term.end > start) this.addState(term, 'open');
       }
     }
@@ -122,6 +134,16 @@ class CalculationParser {
     }
   }
 
+  /** Reads the terms that can open a transcript: "squared", but no particle or adjacent number. */
+  private readPostfixTerms(lastResult: Candidate): Candidate[] {
+    const terms: Candidate[] = [];
+    const edge = this.grammar.terms.slotEdges.find(({ type }) => type === 'operand');
+    const partial = { slotValues: [lastResult], cost: lastResult.cost };
+    if (edge !== undefined)
+      this.operands.matchWords(edge.node, lastResult.end, partial, (term) => terms.push(term));
+    return terms.filter(({ expression }) => expression.text !== LAST_RESULT);
+  }
+
   private readOperator(state: State): void {
     this.operands.appendOperands(state, (result, operator, right) => {
       const isAdditive = operator === '+' || operator === '−';
@@ -129,7 +151,7 @@ class CalculationParser {
       // In "100 plus 10 percent times 2" the product would detach the percentage from its base.
       const endsWithPercentage = isAdditive && right.kind === 'percent';
       // A leading minus ties with the negative sign, so that `chooseReading` compares both.
-      const isPenalized = state.kind === 'lastResult' && operator !== '−';
+      const isPenalized = isLastResult(state) && operator !== '−';
       const cost = result.cost + (isPenalized ? COSTS.leadingOperator : 0);
       this.addState({ ...result, cost }, endsWithPercentage ? 'openSum' : 'open');
     });

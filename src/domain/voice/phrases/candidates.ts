@@ -1,4 +1,4 @@
-import { createAtom } from './expression';
+import { UNDECIDED, createAtom } from './expression';
 import type { Expression } from './expression';
 
 /**
@@ -7,8 +7,8 @@ import type { Expression } from './expression';
  */
 export const COSTS = {
   number: 100,
-  // Two numbers and a link, slightly cheaper than the same words read as a division.
-  linkedFraction: 170,
+  // A second number joined by a word that phrases use too. Cheaper than a second operand.
+  linkedNumber: 70,
   // A phrase applied to the last result, other than a leading operator.
   continuation: 50,
   homophone: 30,
@@ -32,8 +32,8 @@ export interface Candidate<Kind extends string = CandidateKind> {
 }
 
 const MAX_TIED_CANDIDATES = 4;
-// Replaces further tied readings. It never evaluates, so the transcript is refused.
-const AMBIGUOUS = createAtom('?');
+// Replaces further tied readings.
+const AMBIGUOUS = createAtom(UNDECIDED);
 
 /** Keeps the cheapest candidates for each end index and kind. */
 export class CandidateSet<Kind extends string = CandidateKind> {

@@ -1,3 +1,5 @@
+import { evaluateWithinFrameBudget } from '../../arithmetic';
+
 /** Canonical text with the precedence of its loosest top-level operator. */
 export interface Expression {
   readonly text: string;
@@ -15,6 +17,11 @@ export const PRECEDENCE = { sum: 1, product: 2, percent: 3, power: 4, atom: 5 } 
 /** Stands for the editor's last result. It is valid only as the first character of a text. */
 export const LAST_RESULT = '_';
 
+/** Stands for a part that has no single reading. A text that holds it is refused. */
+export const UNDECIDED = '?';
+
+export const ABSOLUTE_DIFFERENCE = '|a−b|';
+
 // The precedence of each operator, and the least that its left and right operands need.
 const OPERATOR_RULES: Readonly<Record<string, readonly [number, number, number]>> = {
   '+': [PRECEDENCE.sum, PRECEDENCE.sum, PRECEDENCE.product],
@@ -25,6 +32,7 @@ const OPERATOR_RULES: Readonly<Record<string, readonly [number, number, number]>
   '^': [PRECEDENCE.power, PRECEDENCE.atom, PRECEDENCE.atom],
   '√': [PRECEDENCE.power, PRECEDENCE.atom, PRECEDENCE.atom],
 };
+const MAX_FRACTION_DIGITS = 50;
 const NO_RULE = [PRECEDENCE.atom, PRECEDENCE.sum, PRECEDENCE.sum] as const;
 
 function getRule(character: string): readonly [number, number, number] {
@@ -76,8 +84,17 @@ export function appendOperand(left: Expression, operator: Operator, right: Expre
 
 export type Bindings = Readonly<Record<string, Expression | undefined>>;
 
+function subtractSmallerFromLarger(bindings: Bindings): Expression {
+  const difference = applyFormula('a−b', bindings);
+  const evaluation = evaluateWithinFrameBudget(difference.text, MAX_FRACTION_DIGITS);
+  // Between two percentages, the editor would take the second as a share of the first.
+  if (evaluation?.status !== 'value' || difference.text.endsWith('%')) return createAtom(UNDECIDED);
+  return evaluation.decimal.startsWith('-') ? applyFormula('b−a', bindings) : difference;
+}
+
 /** Substitutes `bindings` for the variables of `formula`, with parentheses only where needed. */
 export function applyFormula(formula: string, bindings: Bindings): Expression {
+  if (formula === ABSOLUTE_DIFFERENCE) return subtractSmallerFromLarger(bindings);
   const identity = bindings[formula];
   if (identity !== undefined) return closeChain(identity);
   let text = '';

@@ -27,8 +27,9 @@ interface ChainRule {
   readonly listOperator?: Operator;
 }
 
+const ANY_OPERATOR: ChainRule = { operators: '+−×÷' };
 const CHAIN_RULES: Readonly<Partial<Record<SlotType, ChainRule>>> = {
-  expression: { operators: '+−×÷' },
+  expression: ANY_OPERATOR,
   sum: { operators: '+−', listOperator: '+' },
   product: { operators: '×÷', listOperator: '×' },
 };
@@ -36,9 +37,9 @@ const EMPTY_MATCH: PartialMatch = { slotValues: [], cost: 0 };
 
 // These bounds keep time linear in the transcript's length, and the call stack shallow.
 const MAX_SLOT_OPERAND_COUNT = 20;
-const MAX_NESTING_DEPTH = 64;
-const BASE_STEP_BUDGET = 20_000;
-const STEP_BUDGET_PER_CHARACTER = 40;
+const MAX_RECURSIVE_TOKEN_COUNT = 48;
+const BASE_STEP_BUDGET = 10_000;
+const STEP_BUDGET_PER_CHARACTER = 10;
 
 function isOperator(formula: string): formula is Operator {
   return formula === '+' || formula === '−' || formula === '×' || formula === '÷';
@@ -57,7 +58,7 @@ function getResultKind(formula: string, firstValue: Candidate | undefined): Cand
 export class OperandParser {
   private readonly numbers: NumberReader;
   private readonly operandsByStart = new Map<number, Candidate[]>();
-  private depth = 0;
+  private readonly primariesByStart = new Map<number, Candidate[]>();
   private remainingSteps: number;
 
   constructor(
@@ -67,6 +68,10 @@ export class OperandParser {
   ) {
     this.numbers = new NumberReader(lattice, grammar.table.numbers);
     this.remainingSteps = BASE_STEP_BUDGET + STEP_BUDGET_PER_CHARACTER * lattice.text.length;
+    // An operand depends only on later ones, so filling the caches backwards avoids recursion.
+    if (lattice.startIndexes.length > MAX_RECURSIVE_TOKEN_COUNT) {
+      for (const start of [...lattice.startIndexes].reverse()) this.readOperands(start);
+    }
   }
 
   /** True when a bound was reached, so that some readings are missing. */
@@ -103,7 +108,7 @@ export class OperandParser {
   appendOperands(
     left: Candidate<string>,
     onResult: (result: Candidate, operator: Operator, right: Candidate) => void,
-    { operators, listOperator }: ChainRule = { operators: '+−×÷' },
+    { operators, listOperator }: ChainRule = ANY_OPERATOR,
   ): void {
     const matches = this.matcher.findPhrases(this.grammar.operators, left.end);
     if (listOperator !== undefined) {
@@ -142,6 +147,7 @@ export class OperandParser {
     partial: PartialMatch,
     onMatch: (match: PatternMatch) => void,
   ): void {
+    if (heads.length === 0) return;
     for (const { type, node: child } of node.slotEdges) {
       const fitting = heads.filter((head) => fitsSlot(head, type));
       if (fitting.length === 0 || !this.matcher.canComplete(child)) continue;
@@ -177,8 +183,9 @@ export class OperandParser {
       onMatch({ expression, kind, end: start, cost, endsWithSlot });
     }
     this.matchWords(node, start, partial, onMatch);
-    if (node.slotEdges.length > 0)
+    if (node.slotEdges.some((edge) => this.matcher.canComplete(edge.node))) {
       this.matchSlots(node, this.readOperands(start), partial, onMatch);
+    }
   }
 
   private takeStep(): boolean {
@@ -208,9 +215,8 @@ export class OperandParser {
 
   /** Reads the operands that do not start with another operand. */
   private readPrimaries(start: number): Candidate[] {
-    if (this.depth === MAX_NESTING_DEPTH) this.remainingSteps = -1;
-    if (this.isExhausted) return [];
-    this.depth += 1;
+    const cachedPrimaries = this.isExhausted ? [] : this.primariesByStart.get(start);
+    if (cachedPrimaries !== undefined) return cachedPrimaries;
     const primaries = this.numbers.read(start);
     this.matchWords(this.grammar.terms, start, EMPTY_MATCH, (term) => primaries.push(term));
     for (const { end } of this.matcher.findPhrases(this.grammar.openParentheses, start)) {
@@ -218,21 +224,21 @@ export class OperandParser {
     }
     for (const { end } of this.matcher.findPhrases(this.grammar.negativeSigns, start)) {
       for (const primary of this.readPrimaries(end)) {
-        if (primary.kind === 'ordinal') continue;
+        if (primary.kind === 'ordinal' || !this.takeStep()) continue;
         const expression = applyFormula('(−a)', { a: primary.expression });
         const cost = primary.cost + COSTS.phrase + expression.addedParenthesisCount;
         const kind = primary.kind === 'number' ? 'number' : 'compound';
         primaries.push({ expression, kind, end: primary.end, cost });
       }
     }
-    this.depth -= 1;
+    this.primariesByStart.set(start, primaries);
     return primaries;
   }
 
   /** Reads a group's content from `start`. A group that is still open at the end is closed. */
   private readGroups(start: number, groups: Candidate[]): void {
     const heads = this.readOperands(start).filter(({ kind }) => kind !== 'ordinal');
-    for (const content of [...heads, ...this.readChains(heads, { operators: '+−×÷' }, Infinity)]) {
+    for (const content of [...heads, ...this.readChains(heads, ANY_OPERATOR, Infinity)]) {
       const ends = this.matcher
         .findPhrases(this.grammar.closeParentheses, content.end)
         .map(({ end }) => end);
