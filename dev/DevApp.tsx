@@ -8,10 +8,11 @@ import { devServices, scriptedSpeech } from './devServices';
 import { createScenarioServices, type Scenario } from './scenarios';
 import type { SpeechScript } from './scriptedSpeechService';
 
-/** The control's commands, for the browser tests and the screenshot script. */
+/** The control's commands, for the browser tests, screenshots and benchmark. */
 export interface DevCommands {
   readonly setNextScript: (script: SpeechScript) => void;
   readonly loadScenario: (scenario: Scenario, settings?: Partial<Settings>) => Promise<void>;
+  readonly relaunchApp: () => void;
 }
 
 declare global {
@@ -25,6 +26,7 @@ export function DevApp(): ReactNode {
   });
   const [commands] = useState<DevCommands>({
     setNextScript: scriptedSpeech.setNextScript,
+    relaunchApp: () => setLaunch(({ key, services }) => ({ key: key + 1, services })),
     async loadScenario(scenario, settings) {
       const services = await createScenarioServices(scenario, settings);
       setLaunch(({ key }) => ({ key: key + 1, services }));

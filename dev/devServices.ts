@@ -1,10 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Services } from '../src/services';
+import { deviceScreenReader, type ScreenReader } from '../src/services/screenReader';
 import { deviceSpeechSynthesizer } from '../src/services/speech/deviceSpeechSynthesizer';
 import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { createScriptedSpeechService } from './scriptedSpeechService';
+
+// A browser can neither detect a screen reader nor send it an announcement.
+const browserScreenReader: ScreenReader = { isEnabled: async () => false, announce: () => {} };
 
 export const scriptedSpeech = createScriptedSpeechService({ wordIntervalMs: 250 });
 
@@ -13,7 +17,5 @@ export const devServices: Services = {
   speech: scriptedSpeech,
   synthesizer: deviceSpeechSynthesizer,
   createId: randomUUID,
-  // A browser cannot detect a screen reader, and react-native-web always reports one.
-  isScreenReaderEnabled: async () =>
-    Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled(),
+  screenReader: Platform.OS === 'web' ? browserScreenReader : deviceScreenReader,
 };

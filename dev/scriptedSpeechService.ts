@@ -14,6 +14,8 @@ interface TranscriptScript {
   isOffline?: boolean;
   /** Withholds the final transcript until `stop()` is called. */
   waitsForStop?: boolean;
+  /** Time from `stop()` to the final transcript; one word interval by default. */
+  finishDelayMs?: number;
 }
 
 export type SpeechScript =
@@ -48,9 +50,9 @@ function playScript(
   let phase: 'starting' | 'listening' | 'stopping' | 'settled' = 'starting';
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleStep(step: () => void): void {
+  function scheduleStep(step: () => void, delayMs = wordIntervalMs): void {
     clearTimeout(timer);
-    timer = setTimeout(step, wordIntervalMs);
+    timer = setTimeout(step, delayMs);
   }
 
   function settleAttempt(outcome: RecognitionOutcome): void {
@@ -91,7 +93,7 @@ function playScript(
         settleAttempt({ type: 'aborted' });
       } else if (phase === 'listening' && script.type === 'transcript') {
         phase = 'stopping';
-        scheduleStep(() => settleAttempt(getFinalOutcome(script)));
+        scheduleStep(() => settleAttempt(getFinalOutcome(script)), script.finishDelayMs);
       }
     },
     abort: () => settleAttempt({ type: 'aborted' }),

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { createInMemoryStorage } from '../dev/inMemoryStorage';
 import {
@@ -43,10 +42,10 @@ test('repeated write failures show a notice', async () => {
 });
 
 test('a toast is announced', async () => {
-  await renderApp();
+  const { screenReader } = await renderApp();
   pressKeys('7');
   await pressControl('Result: 7');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Copied');
+  expect(screenReader.announce).toHaveBeenCalledWith('Copied');
 });
 
 test('the error boundary returns to the calculator with its data', async () => {

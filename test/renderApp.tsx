@@ -57,7 +57,7 @@ export async function renderApp({
     speech,
     synthesizer: { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
     createId: () => `id-${(nextId += 1)}`,
-    isScreenReaderEnabled: async () => isScreenReaderEnabled,
+    screenReader: { isEnabled: async () => isScreenReaderEnabled, announce: jest.fn() },
   };
   render(<App services={services} />);
   await advanceTime(100);

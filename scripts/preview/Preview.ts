@@ -56,6 +56,7 @@ export class Preview {
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { top: device.topInset, bottom: device.bottomInset },
     });
+    await session.send('Performance.enable', { timeDomain: 'threadTicks' });
     await page.goto(PREVIEW_URL);
     const preview = new Preview(
       page,
@@ -78,10 +79,10 @@ export class Preview {
     await this.getButton(name).tap();
   }
 
-  /** Enters `text` through the clipboard and the paste key. */
+  /** Enters `text` as the system paste menu does. */
   async pasteText(text: string): Promise<void> {
-    await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
-    await this.tapButton(this.t('keys.paste'));
+    await this.getField().focus();
+    await this.page.keyboard.insertText(text);
   }
 
   async setSpeechScript(script: Parameters<DevCommands['setNextScript']>[0]): Promise<void> {
@@ -89,12 +90,12 @@ export class Preview {
   }
 
   async loadScenario(...parameters: Parameters<DevCommands['loadScenario']>): Promise<void> {
-    const previousField = await this.page.locator('textarea').elementHandle();
+    const previousRoot = await this.page.locator('#root > div').first().elementHandle();
     await this.page.evaluate(
       (scenarioParameters) => devCommands.loadScenario(...scenarioParameters),
       parameters,
     );
-    await previousField?.waitForElementState('hidden');
+    await previousRoot?.waitForElementState('hidden');
     await this.getField().waitFor();
   }
 
@@ -121,6 +122,12 @@ export class Preview {
   async swipeFrom(start: Point, distanceX: number): Promise<void> {
     await this.dragFinger(start, distanceX);
     await this.liftFinger();
+  }
+
+  /** The CPU time that the page's main thread has spent on tasks so far. */
+  async getBusyTimeMs(): Promise<number> {
+    const { metrics } = await this.session.send('Performance.getMetrics');
+    return 1000 * (metrics.find(({ name }) => name === 'TaskDuration')?.value ?? NaN);
   }
 
   /** The centre of `locator`, once it has stopped moving. */

@@ -12,15 +12,7 @@ import { DEVICES, Preview, type Device } from '../preview/Preview';
 import { scaleText } from './scaleText';
 import { SCREEN_STATES, type ScreenState } from './states';
 
-interface Capture {
-  readonly state: ScreenState;
-  readonly device: Device;
-  readonly theme: ThemeName;
-  readonly outputPath: string;
-}
-
-const WORKER_COUNT = 3;
-const SETTLE_MS = 800;
+const SETTLE_MS = 600;
 
 const { values: options } = parseArgs({
   options: {
@@ -40,60 +32,51 @@ function filterEntries<Value>(
   return Object.entries(record).filter(([name]) => name.match(pattern));
 }
 
-function listCaptures(): Capture[] {
-  return filterEntries<Device>(DEVICES, options.device).flatMap(([deviceName, device]) =>
-    THEME_NAMES.filter((theme) => theme.match(options.theme)).flatMap((theme) => {
-      const outputDirectory = join(
-        'screenshots',
-        `${options.locale}-${deviceName}-${theme}-x${options['font-scale']}`,
-      );
-      return filterEntries(SCREEN_STATES, options.state).map(([stateName, state]) => ({
-        state,
-        device,
-        theme,
-        outputPath: join(outputDirectory, `${stateName}.png`),
-      }));
-    }),
-  );
+async function captureState(
+  preview: Preview,
+  state: ScreenState,
+  theme: ThemeName,
+  outputPath: string,
+): Promise<void> {
+  const { page } = preview;
+  await preview.loadScenario(state.scenario, { theme });
+  for (const runStep of state.steps) await runStep(preview);
+  await page.waitForTimeout(SETTLE_MS);
+  if (options['font-scale'] !== '1') {
+    await scaleText(page, Number(options['font-scale']));
+    await page.waitForTimeout(SETTLE_MS);
+  }
+  await page.screenshot({
+    path: outputPath,
+    caret: 'initial',
+    style: '[data-testid="dev-control"] { display: none }',
+  });
+  await state.cleanUp?.(preview);
 }
 
-async function captureState(
-  browser: Browser,
-  { state, device, theme, outputPath }: Capture,
-): Promise<void> {
+async function captureDevice(browser: Browser, deviceName: string, device: Device): Promise<void> {
   const preview = await Preview.open(browser, device, options.locale);
-  const { page } = preview;
-  try {
-    await preview.loadScenario(state.scenario, { theme });
-    for (const runStep of state.steps) await runStep(preview);
-    await page.waitForTimeout(SETTLE_MS);
-    if (options['font-scale'] !== '1') {
-      await scaleText(page, Number(options['font-scale']));
-      await page.waitForTimeout(SETTLE_MS);
+  for (const theme of THEME_NAMES.filter((name) => name.match(options.theme))) {
+    const outputDirectory = join(
+      'screenshots',
+      `${options.locale}-${deviceName}-${theme}-x${options['font-scale']}`,
+    );
+    for (const [stateName, state] of filterEntries(SCREEN_STATES, options.state)) {
+      const outputPath = join(outputDirectory, `${stateName}.png`);
+      await captureState(preview, state, theme, outputPath).catch((error: unknown) => {
+        console.error(`${outputPath} was not captured: ${String(error)}`);
+        process.exitCode = 1;
+      });
     }
-    await page.screenshot({
-      path: outputPath,
-      caret: 'initial',
-      style: '[data-testid="dev-control"] { display: none }',
-    });
-  } catch (error) {
-    console.error(`${outputPath} was not captured: ${String(error)}`);
-    process.exitCode = 1;
-  } finally {
-    await page.context().close();
+    console.log(outputDirectory);
   }
 }
 
 async function captureScreenshots(): Promise<void> {
   if (!options['skip-export']) exportPreview();
-  const captures = listCaptures();
-  console.log(`Capturing ${captures.length} states into screenshots/`);
   const browser = await launchChromium();
-  const queue = captures.values();
-  async function runWorker(): Promise<void> {
-    for (const capture of queue) await captureState(browser, capture);
-  }
-  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+  const devices = filterEntries<Device>(DEVICES, options.device);
+  await Promise.all(devices.map(([name, device]) => captureDevice(browser, name, device)));
   await browser.close();
 }
 

@@ -10,6 +10,8 @@ type GetLabel = (t: Preview['t']) => string;
 export interface ScreenState {
   readonly scenario: Scenario;
   readonly steps: readonly Step[];
+  /** Runs after the capture. */
+  readonly cleanUp?: Step;
 }
 
 const TRANSCRIPT = '74 point 5 times 4 plus 37';
@@ -57,6 +59,7 @@ const addCell = [...openMemory, tapButton((t) => t('memory.add'))];
 const saveDialog = tapButton((t) => t('common.save'));
 const waitForCalculator: Step = (preview) => preview.getField().tap({ trial: true });
 const waitForListening: Step = (preview) => preview.getButton(preview.t('common.cancel')).waitFor();
+const liftFinger: Step = (preview) => preview.liftFinger();
 const dragRecord =
   (distanceX: number): Step =>
   async (preview) =>
@@ -190,7 +193,10 @@ export const SCREEN_STATES: Readonly<Record<string, ScreenState>> = {
     openHistory,
     tapLocator(({ page }) => page.getByText('Invoice 12')),
   ),
-  'history-swiping': defineState('everyday', openHistory, dragRecord(-100)),
+  'history-swiping': {
+    ...defineState('everyday', openHistory, dragRecord(-100)),
+    cleanUp: liftFinger,
+  },
   'history-undo': defineState('everyday', openHistory, dragRecord(-150), (preview) =>
     preview.liftFinger(),
   ),

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { MAX_FONT_SCALE } from '../constants/typography';
+import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { countCodePoints } from '../domain/entities';
 import { useHaptics } from '../hooks/useHaptics';
@@ -37,6 +38,7 @@ export function TextInputDialog({
 }: TextInputDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { screenReader } = useServices();
   const styles = useStyles();
   const playHaptic = useHaptics();
   const { closeRoute, guardHandler } = useRouteActions();
@@ -61,7 +63,7 @@ export function TextInputDialog({
     } else {
       setSubmitError(error);
       playHaptic('failure');
-      AccessibilityInfo.announceForAccessibility(error);
+      screenReader.announce(error);
     }
   }
 

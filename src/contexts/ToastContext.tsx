@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { createRequiredContext } from './createRequiredContext';
@@ -39,17 +38,17 @@ function getDurationMs(toast: Toast, isScreenReaderEnabled: boolean): number {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const { isScreenReaderEnabled } = useServices();
+  const { screenReader } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timerPromise = isScreenReaderEnabled().then((isEnabled) =>
-      setTimeout(() => setToast(null), getDurationMs(toast, isEnabled)),
-    );
+    screenReader.announce(toast.message);
+    const timerPromise = screenReader
+      .isEnabled()
+      .then((isEnabled) => setTimeout(() => setToast(null), getDurationMs(toast, isEnabled)));
     return () => void timerPromise.then(clearTimeout);
-  }, [toast, isScreenReaderEnabled]);
+  }, [toast, screenReader]);
 
   const actions = useMemo<ToastActions>(
     () => ({

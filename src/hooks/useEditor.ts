@@ -21,7 +21,7 @@ export interface Editor {
   /** Stores `result`, or reports the length limit and returns false when it is null. */
   readonly applyEdit: (result: EditResult) => boolean;
   /** As `applyEdit`, and offers Undo with `undoMessage` if the previous text was unsaved. */
-  readonly replaceText: (result: EditResult, undoMessage: string) => boolean;
+  readonly replaceText: (result: EditResult, undoMessage: string) => void;
   /** Evaluates the field; `maxFraction` defaults to the setting. */
   readonly evaluateField: (maxFraction?: number) => Evaluation;
   readonly saveToHistory: (value: DecimalValue) => void;
@@ -56,14 +56,12 @@ export function useEditor(): Editor {
       return true;
     }
 
-    function replaceText(result: EditResult, undoMessage: string): boolean {
+    function replaceText(result: EditResult, undoMessage: string): void {
       const previous = getScreen();
-      const isApplied = applyEdit(result);
-      if (isApplied && hasUnsavedText(previous)) {
+      if (applyEdit(result) && hasUnsavedText(previous)) {
         const onUndo = (): void => storeEditorState(previous.id, previous);
         showToast({ message: undoMessage, icon: 'backspace-outline', placement: 'top', onUndo });
       }
-      return isApplied;
     }
 
     function evaluateField(maxFraction = settings.getState().maxFraction): Evaluation {

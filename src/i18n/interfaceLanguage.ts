@@ -24,7 +24,7 @@ export function resolveInterfaceLocale(preferredTags: readonly string[]): Interf
   for (const tag of preferredTags) {
     const language = getLanguageKey(tag);
     if (isInterfaceLanguage(language)) {
-      return { language, tag, direction: getLanguageKey(tag) === 'ar' ? 'rtl' : 'ltr' };
+      return { language, tag, direction: language === 'ar' ? 'rtl' : 'ltr' };
     }
   }
   return { language: 'en', tag: 'en', direction: 'ltr' };

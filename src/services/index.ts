@@ -1,3 +1,4 @@
+import type { ScreenReader } from './screenReader';
 import type { SpeechService, SpeechSynthesizer } from './speech';
 import type { KeyValueStorage } from './storage';
 
@@ -6,6 +7,6 @@ export interface Services {
   readonly storage: KeyValueStorage;
   readonly speech: SpeechService;
   readonly synthesizer: SpeechSynthesizer;
+  readonly screenReader: ScreenReader;
   readonly createId: () => string;
-  readonly isScreenReaderEnabled: () => Promise<boolean>;
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { useToastActions } from '../../contexts/ToastContext';
 import type { Evaluation } from '../../domain/arithmetic';
@@ -45,6 +45,7 @@ export function useCalculatorCommands({
 }: FieldMotion): CalculatorCommands {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { screenReader } = useServices();
   const { settings } = useStores();
   const { showToast } = useToastActions();
   const { describeEvaluation } = useResultText();
@@ -57,13 +58,13 @@ export function useCalculatorCommands({
     function rejectEvaluation(evaluation: Evaluation): void {
       shakeField();
       playHaptic('failure');
-      AccessibilityInfo.announceForAccessibility(describeEvaluation(evaluation));
+      screenReader.announce(describeEvaluation(evaluation));
     }
 
     function submitExpression(): void {
       const evaluation = editor.evaluateField();
       if (evaluation.status !== 'value') return rejectEvaluation(evaluation);
-      AccessibilityInfo.announceForAccessibility(describeEvaluation(evaluation));
+      screenReader.announce(describeEvaluation(evaluation));
       const screen = getScreen();
       const isAlreadyResult = screen.resultSource !== null;
       if (isAlreadyResult) return;
@@ -116,6 +117,7 @@ export function useCalculatorCommands({
   }, [
     t,
     navigation,
+    screenReader,
     settings,
     showToast,
     describeEvaluation,

@@ -16,7 +16,10 @@ export function useDeleteRecord(): (record: HistoryRecord) => void {
 
   return useCallback(
     (record) => {
+      const previousRecords = history.getState();
       history.dispatch({ type: 'delete', id: record.id });
+      // A second swipe on a collapsing row deletes nothing.
+      if (history.getState() === previousRecords) return;
       showToast((visibleToast) => {
         const records = [
           ...((visibleToast && deletedRecordsByToast.get(visibleToast)) ?? []),

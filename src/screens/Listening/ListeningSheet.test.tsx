@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
 
 import {
   advanceTime,
@@ -39,8 +38,8 @@ describe('while listening', () => {
   });
 
   test('nothing is announced', async () => {
-    await renderListening('12 times 4');
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+    const { screenReader } = await renderListening('12 times 4');
+    expect(screenReader.announce).not.toHaveBeenCalled();
   });
 
   test('the recognizer has operator words as contextual strings', async () => {
@@ -140,8 +139,9 @@ describe('a final transcript', () => {
   });
 
   test('is announced with its result', async () => {
-    await speakTranscript(await renderApp(), '1 divided by 8');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Result: 0.125');
+    const services = await renderApp();
+    await speakTranscript(services, '1 divided by 8');
+    expect(services.screenReader.announce).toHaveBeenCalledWith('Result: 0.125');
   });
 
   test('gives a listening haptic and then a success haptic', async () => {
@@ -180,6 +180,14 @@ describe('reading aloud', () => {
       require('../../locales/de.json').errors.divisionByZero,
       'de-DE',
     );
+  });
+
+  test('speaks a recognition error', async () => {
+    const { speech, synthesizer } = await renderApp();
+    await toggleSetting('Read result aloud');
+    speech.setNextScript({ type: 'error', error: 'noMatch' });
+    await pressControl('Speak a calculation');
+    expect(synthesizer.speak.mock.calls).toEqual([['Nothing heard', 'en-US']]);
   });
 
   test('stops before the microphone opens', async () => {

@@ -8,7 +8,6 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/spacing';
-import { useHaptics } from '../../hooks/useHaptics';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSetting } from '../../hooks/useStoredState';
 import type { RecognitionOutcome } from '../../services/speech';
@@ -22,13 +21,11 @@ export function ListeningSheet(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeRoute, replaceRoute } = useRouteActions();
-  const playHaptic = useHaptics();
   const locale = useSetting('voiceLanguage');
   const enterTranscripts = useTranscriptInput(locale);
 
   function handleOutcome(outcome: RecognitionOutcome): void {
     if (outcome.type === 'error') {
-      playHaptic('failure');
       replaceRoute('VoiceError', {
         error: outcome.error,
         isLanguageUnsupported: outcome.isLanguageUnsupported,

@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
-import type { Evaluation } from '../../domain/arithmetic';
-import { insertTranscript } from '../../domain/editor';
+import { insertTranscript, MAX_EXPRESSION_LENGTH } from '../../domain/editor';
 import { formatSpokenResult, normalizeTranscript } from '../../domain/voice';
 import { useEditor } from '../../hooks/useEditor';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useReportVoiceFailure } from '../../hooks/useReportVoiceFailure';
 import { useResultText } from '../../hooks/useResultText';
-import { createI18n, resolveInterfaceLocale } from '../../i18n';
-
-type VoiceAnswer = Evaluation | { readonly status: 'notUnderstood' };
 
 /** The first alternative that parses, or else the most likely one with a null expression. */
 function chooseAlternative(
@@ -25,45 +21,48 @@ function chooseAlternative(
   return { transcript: alternatives[0]?.trim() ?? '', expression: null };
 }
 
-/** The answer in the voice language, which can differ from the interface language. */
-function getSpokenAnswer(answer: VoiceAnswer, locale: string): string {
-  if (answer.status === 'value')
-    return formatSpokenResult(answer.decimal, answer.isApproximate, locale);
-  const { t } = createI18n(resolveInterfaceLocale([locale]).language);
-  return t(`errors.${answer.status === 'error' ? answer.error : answer.status}`);
-}
-
 /** Returns a function that enters final transcripts, saves the result and reports it. */
 export function useTranscriptInput(locale: string): (alternatives: readonly string[]) => void {
   const { t } = useTranslation();
-  const { synthesizer } = useServices();
+  const { synthesizer, screenReader } = useServices();
   const { settings } = useStores();
   const { describeEvaluation } = useResultText();
   const playHaptic = useHaptics();
+  const reportFailure = useReportVoiceFailure();
   const editor = useEditor();
 
-  function reportAnswer(answer: VoiceAnswer): void {
-    playHaptic(answer.status === 'value' ? 'success' : 'failure');
+  function submitResult(): void {
+    const evaluation = editor.evaluateField();
+    if (evaluation.status !== 'value') {
+      const errorName = evaluation.status === 'error' ? evaluation.error : 'incomplete';
+      return reportFailure((translate) => translate(`errors.${errorName}`));
+    }
+    editor.saveToHistory(evaluation);
+    playHaptic('success');
     if (settings.getState().readAloud) {
-      void synthesizer.speak(getSpokenAnswer(answer, locale), locale);
+      void synthesizer.speak(
+        formatSpokenResult(evaluation.decimal, evaluation.isApproximate, locale),
+        locale,
+      );
     } else {
-      const message =
-        answer.status === 'notUnderstood' ? t('errors.notUnderstood') : describeEvaluation(answer);
-      AccessibilityInfo.announceForAccessibility(message);
+      screenReader.announce(describeEvaluation(evaluation));
     }
   }
 
   return (alternatives) => {
     const { transcript, expression } = chooseAlternative(alternatives, locale);
     const { result, replacesText } = insertTranscript(editor.getScreen(), transcript, expression);
-    const isApplied = replacesText
-      ? editor.replaceText(result, t('calculator.replaced'))
-      : editor.applyEdit(result);
-    if (!isApplied) return playHaptic('failure');
-    if (editor.getScreen().unrecognizedTranscript !== null)
-      return reportAnswer({ status: 'notUnderstood' });
-    const evaluation = editor.evaluateField();
-    if (evaluation.status === 'value') editor.saveToHistory(evaluation);
-    reportAnswer(evaluation);
+    if (replacesText) editor.replaceText(result, t('calculator.replaced'));
+    else editor.applyEdit(result);
+
+    if (result === null) {
+      reportFailure((translate) =>
+        translate('calculator.expressionTooLong', { max: MAX_EXPRESSION_LENGTH }),
+      );
+    } else if (result.unrecognizedTranscript !== null) {
+      reportFailure((translate) => translate('errors.notUnderstood'));
+    } else {
+      submitResult();
+    }
   };
 }

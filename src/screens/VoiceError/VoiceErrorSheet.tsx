@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -10,6 +10,7 @@ import type { IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/spacing';
 import { useToastActions } from '../../contexts/ToastContext';
 import { getVoiceLanguage } from '../../domain/voice';
+import { useReportVoiceFailure } from '../../hooks/useReportVoiceFailure';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSetting } from '../../hooks/useStoredState';
 import type { VoiceError } from '../../services/speech';
@@ -34,15 +35,20 @@ const VOICE_INPUT_SETTINGS_ACTION = 'android.settings.VOICE_INPUT_SETTINGS';
 export function VoiceErrorSheet({ route }: VoiceErrorSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToastActions();
+  const reportFailure = useReportVoiceFailure();
   const { replaceRoute } = useRouteActions();
   const { nativeName } = getVoiceLanguage(useSetting('voiceLanguage'));
   const { error, isLanguageUnsupported } = route.params;
   const cause = error === 'unavailable' && isLanguageUnsupported ? 'unsupportedLanguage' : error;
-  const hasSteps = error === 'unavailable' || error === 'offlinePack';
   const isAndroid = Platform.OS === 'android';
-  const title = t(`voiceError.${cause}.title`);
+  // On iOS no setting adds a language that the recognizer lacks.
+  const hasSteps =
+    (error === 'unavailable' || error === 'offlinePack') &&
+    (isAndroid || cause !== 'unsupportedLanguage');
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    reportFailure((translate) => translate(`voiceError.${cause}.title`));
+  }, [reportFailure, cause]);
 
   async function openSettingsPage(openPage: () => Promise<void>): Promise<void> {
     try {
@@ -79,7 +85,7 @@ export function VoiceErrorSheet({ route }: VoiceErrorSheetProps): ReactNode {
         <Notice
           icon={CAUSE_ICONS[cause]}
           isDanger={error !== 'noMatch'}
-          title={title}
+          title={t(`voiceError.${cause}.title`)}
           message={t(`voiceError.${cause}.message`, { language: nativeName })}
         />
         {hasSteps && (
@@ -89,6 +95,9 @@ export function VoiceErrorSheet({ route }: VoiceErrorSheetProps): ReactNode {
         )}
       </View>
       {error === 'permission' ? [settingsButton, retryButton] : [retryButton, settingsButton]}
+      {cause === 'unsupportedLanguage' && (
+        <Button label={t('settings.voiceLanguage')} onPress={() => replaceRoute('VoiceLanguage')} />
+      )}
       {hasSteps && isAndroid && (
         <Button
           label={t('voiceError.chooseRecognizer')}

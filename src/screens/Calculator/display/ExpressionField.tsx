@@ -59,9 +59,11 @@ export function ExpressionField({
     lastEditTime.current = Date.now();
   }, [text]);
 
-  // The caret shows only while the field has focus.
+  // The caret shows only while the field has focus. Under another route it gives focus up, since a
+  // scroll view there would spend its first tap on dismissing a keyboard that is not open.
   useEffect(() => {
     if (isRouteFocused) inputRef.current?.focus();
+    else inputRef.current?.blur();
   }, [isRouteFocused, text]);
 
   function handleSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent): void {

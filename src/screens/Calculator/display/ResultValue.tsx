@@ -51,6 +51,7 @@ export function ResultValue({ value, maxSize }: ResultValueProps): ReactNode {
             color="accentText"
             allowFontScaling={false}
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={[styles.digits, { fontSize, lineHeight: getLineHeight(fontSize) }]}
           >
             {line}

@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/spacing';
 import { MAX_CONTROL_FONT_SCALE } from '../../../constants/typography';
 import { useInterfaceLocale } from '../../../contexts/LocaleContext';
+import { useVisibleToast } from '../../../contexts/ToastContext';
 import { getVoiceExamples } from '../../../domain/voice';
 import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { useSetting } from '../../../hooks/useStoredState';
@@ -20,6 +21,7 @@ export function VoiceHint(): ReactNode {
   const { direction } = useInterfaceLocale();
   const isCompact = useIsCompactWindow();
   const [example] = getVoiceExamples(useSetting('voiceLanguage'));
+  const isCoveredByToast = useVisibleToast().toast?.placement === 'top';
   const textProps = {
     numberOfLines: isCompact ? 1 : 2,
     maxFontSizeMultiplier: isCompact ? 1.15 : MAX_CONTROL_FONT_SCALE,
@@ -28,7 +30,7 @@ export function VoiceHint(): ReactNode {
     <Touchable
       accessibilityHint={t('voice.examplesTitle')}
       onPress={() => navigation.navigate('VoiceExamples')}
-      style={[styles.hint, { direction }]}
+      style={[styles.hint, { direction }, isCoveredByToast && styles.hiddenHint]}
     >
       <View style={styles.lines}>
         <Text variant={isCompact ? 'caption' : 'secondary'} color="mutedText" {...textProps}>
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  hiddenHint: { opacity: 0 },
   lines: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

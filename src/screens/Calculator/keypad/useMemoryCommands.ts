@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { useServices } from '../../../contexts/ServicesContext';
 import { useStores } from '../../../contexts/StoresContext';
 import { useToastActions } from '../../../contexts/ToastContext';
 import type { Evaluation } from '../../../domain/arithmetic';
@@ -26,6 +26,7 @@ export function useMemoryCommands(
   rejectEvaluation: (evaluation: Evaluation) => void,
 ): MemoryCommands {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const { memory } = useStores();
   const { showToast, withdrawUndo } = useToastActions();
   const { describeEvaluation } = useResultText();
@@ -62,7 +63,7 @@ export function useMemoryCommands(
     withdrawUndo();
     setCellValue(cell.id, total.decimal);
     editor.applyEdit(commitResult(editor.getScreen(), displayed));
-    AccessibilityInfo.announceForAccessibility(describeCell(getCell()));
+    screenReader.announce(describeCell(getCell()));
   }
 
   function clearValue(): void {

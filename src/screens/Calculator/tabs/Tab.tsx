@@ -16,14 +16,14 @@ interface TabProps {
   readonly onMeasure: (width: number) => void;
 }
 
-/** Keeps part of both neighbours of the active tab visible. */
-const MAX_WIDTH_RATIO = 0.32;
+/** Leaves this much of the window to the toolbar buttons and to both neighbours of a tab. */
+const RESERVED_WIDTH = 232;
 
 export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const { activateScreen, activateAdjacentScreen, confirmDeletion } = useScreenCommands();
   const renameScreen = (): void => navigation.navigate('RenameScreen', { screenId: id });
 
@@ -52,6 +52,7 @@ export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): Reac
           variant="secondaryLabel"
           color={isActive ? 'accentText' : 'mutedText'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           isCentered
         >
