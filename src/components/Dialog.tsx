@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -23,11 +23,17 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const { closeRoute, guardHandler } = useRouteActions();
 
   function cancelDialog(): void {
     Keyboard.dismiss();
     closeRoute();
+  }
+
+  // When the keyboard shrinks the dialog, the input at its end must stay in view.
+  function revealInput(): void {
+    if (children) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -40,7 +46,13 @@ export function Dialog({
       <Scrim onPress={children ? undefined : cancelDialog} />
       <SafeAreaView style={styles.safeArea}>
         <View role="dialog" style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            onLayout={revealInput}
+            onContentSizeChange={revealInput}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={styles.content}
+          >
             <Notice {...noticeProps} />
             {children}
           </ScrollView>

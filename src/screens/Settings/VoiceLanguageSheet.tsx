@@ -67,9 +67,11 @@ export function VoiceLanguageSheet(): ReactNode {
             onSelect={() => selectLanguage(code)}
           >
             <Text variant="label">{nativeName}</Text>
-            <Text variant="secondary" color="secondaryText">
-              {englishName}
-            </Text>
+            {englishName !== nativeName && (
+              <Text variant="secondary" color="secondaryText">
+                {englishName}
+              </Text>
+            )}
           </SelectableCard>
         )}
         ListEmptyComponent={

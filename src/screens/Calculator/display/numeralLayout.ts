@@ -17,7 +17,7 @@ export const COPY_ICON_WIDTH = 28;
 export const RESULT_FOOTER_HEIGHT = 24;
 const CARET_WIDTH = 4;
 
-const RESULT_FONT_SIZES = [48, 42, 36, 32, 28, 24, 20];
+const RESULT_FONT_SIZES = [48, 42, 36, 32, 28, 24, 22, 20, 18, 16];
 const WRAPPED_RESULT_FONT_SIZES = [20, 18, 16, 14];
 const MAX_RESULT_LINE_COUNT = 3;
 const FIELD_FONT_SIZES = [34, 30, 26, 22];

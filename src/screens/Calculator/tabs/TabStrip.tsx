@@ -2,10 +2,12 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 
 import { IconButton } from '../../../components/IconButton';
 import { useInterfaceLocale } from '../../../contexts/LocaleContext';
 import { useElementSize } from '../../../hooks/useElementSize';
+import { EdgeFade } from './EdgeFade';
 import { Tab } from './Tab';
 import { useScreenCommands } from './useScreenCommands';
 import { useScreenTabs, type ScreenTab } from './useScreenTabs';
@@ -38,9 +40,12 @@ export function TabStrip(): ReactNode {
   const [tabWidths, setTabWidths] = useState<Readonly<Record<string, number>>>({});
 
   const centerOffset = getActiveTabCenter(isRtl ? [...tabs].reverse() : tabs, tabWidths);
+  const contentWidth = tabs.reduce((total, { id }) => total + (tabWidths[id] ?? 0), 0);
+  const maxScrollOffset = Math.max(0, Math.floor(contentWidth - viewport.width));
+  const scrollOffset = clamp(centerOffset - viewport.width / 2, 0, maxScrollOffset);
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, centerOffset - viewport.width / 2) });
-  }, [centerOffset, viewport.width]);
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   const swipeGesture = useMemo(
     () =>
@@ -58,25 +63,28 @@ export function TabStrip(): ReactNode {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.strip}>
-        <ScrollView
-          ref={scrollRef}
-          role="tablist"
-          horizontal
-          scrollEnabled={false}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          onLayout={handleLayout}
-          style={styles.viewport}
-          contentContainerStyle={isRtl && styles.reversedTabs}
-        >
-          {tabs.map((tab) => (
-            <Tab
-              key={tab.id}
-              tab={tab}
-              onMeasure={(width) => setTabWidths((widths) => ({ ...widths, [tab.id]: width }))}
-            />
-          ))}
-        </ScrollView>
+        <View style={styles.viewport}>
+          <ScrollView
+            ref={scrollRef}
+            role="tablist"
+            horizontal
+            scrollEnabled={false}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="always"
+            onLayout={handleLayout}
+            contentContainerStyle={isRtl && styles.reversedTabs}
+          >
+            {tabs.map((tab) => (
+              <Tab
+                key={tab.id}
+                tab={tab}
+                onMeasure={(width) => setTabWidths((widths) => ({ ...widths, [tab.id]: width }))}
+              />
+            ))}
+          </ScrollView>
+          {scrollOffset > 0 && <EdgeFade side="left" />}
+          {scrollOffset < maxScrollOffset && <EdgeFade side="right" />}
+        </View>
         <IconButton icon="add" label={t('screens.add')} onPress={addScreen} />
       </View>
     </GestureDetector>
@@ -86,6 +94,6 @@ export function TabStrip(): ReactNode {
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   // Scroll offsets differ between platforms in a right-to-left view, so the row is reversed instead.
-  viewport: { flexGrow: 0, flexShrink: 1, direction: 'ltr' },
+  viewport: { flexShrink: 1, direction: 'ltr' },
   reversedTabs: { flexDirection: 'row-reverse' },
 });
