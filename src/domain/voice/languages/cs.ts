@@ -1,25 +1,446 @@
-import type { WordTable } from '../wordTable';
+import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+/** Cardinals that decline like deset, deseti. They are also ordinal and denominator stems. */
+function createTeensAndTens(): FormsByValue {
+  return {
+    11: 'jedenáct',
+    12: 'dvanáct',
+    13: 'třináct',
+    14: 'čtrnáct',
+    15: 'patnáct',
+    16: 'šestnáct',
+    17: 'sedmnáct|sedumnáct',
+    18: 'osmnáct|osumnáct',
+    19: 'devatenáct',
+    20: 'dvacet',
+    30: 'třicet',
+    40: 'čtyřicet|čtyrycet',
+    50: 'padesát',
+    60: 'šedesát',
+    70: 'sedmdesát|sedumdesát',
+    80: 'osmdesát|osumdesát',
+    90: 'devadesát',
+  };
+}
+
+function createInstrumentalUnits(): FormsByValue {
+  return {
+    1: 'jedním|jednou',
+    2: 'dvěm(a|i)',
+    3: 'třem(i|a)',
+    4: 'čtyřm(i|a)',
+    5: 'pěti',
+    6: 'šesti',
+    7: 'sedmi',
+    8: 'osmi',
+    9: 'devíti',
+  };
+}
+
+function createCardinals(): FormsByValue {
+  const fromFive = { 500: 'pět', 600: 'šest', 700: 'sedm', 800: 'osm', 900: 'devět' };
+  const obliqueFromFive = { 500: 'pěti', 600: 'šesti', 700: 'sedmi', 800: 'osmi', 900: 'devíti' };
+  return mergeForms(
+    createInstrumentalUnits(),
+    appendEndings(createTeensAndTens(), '[i]'),
+    appendEndings(fromFive, 'set'),
+    appendEndings(obliqueFromFive, 'set|stům|sty|stech'),
+    {
+      0: 'nul(a|y|u|e|ou)',
+      1: 'jeden|jedn(a|o|u|é|oho|omu|om)|jedničk(a|y|u|ou)',
+      1.5: 'půldruh(a|é|ého)',
+      2: 'dv(a|ě|ou)|dvojk(a|y|u|ou)',
+      3: 'tři|třech|třem|trojk(a|y|u|ou)',
+      4: 'čtyři|čtyry|čtyř[ech|em]|čtyřk(a|y|u|ou)',
+      5: 'pět|pětk(a|y|u|ou)',
+      6: 'šest',
+      7: 'sedm|sedum',
+      8: 'osm|osum',
+      9: 'devět',
+      10: 'deset[i]|desíti',
+      20: 'dvacíti',
+      100: '[jedno] sto|st(a|u|em)|stovk(a|u|ou)',
+      200: 'dvě st(ě|a)|dvou (set|stech)|dvěma (sty|stům)',
+      300: 'tři sta|tří set|třem stům|třemi sty|třech (set|stech)',
+      400: 'čtyři sta|čtyry sta|čtyř set|čtyřem stům|čtyřmi sty|čtyřech (set|stech)',
+    },
+  );
+}
+
+function createNumbers(): NumberTable {
+  const ordinalStems = {
+    ...createTeensAndTens(),
+    0: 'nult',
+    2: 'druh',
+    4: 'čtvrt',
+    5: 'pát',
+    6: 'šest',
+    7: 'sedm',
+    8: 'osm',
+    9: 'devát',
+    10: 'desát',
+    20: 'dvacát',
+    30: 'třicát',
+    40: 'čtyřicát',
+  };
+  const denominatorStems = {
+    ...createTeensAndTens(),
+    2: 'polov',
+    3: 'třet',
+    4: 'čtvrt',
+    5: 'pět',
+    6: 'šest',
+    7: 'sedm',
+    8: 'osm',
+    9: 'devít',
+    10: 'deset',
+    25: 'pětadvacet',
+    32: 'dvaatřicet',
+    100: 'set',
+    1000: 'tisíc',
+    1e4: 'desetitisíc',
+    1e5: 'stotisíc',
+    1e6: 'miliont',
+  };
+  const unitFractions = Object.fromEntries(
+    Object.entries(appendEndings(denominatorStems, 'in(a|u|y|ou)')).map(([value, forms]) => [
+      `1/${value}`,
+      forms,
+    ]),
+  );
+  const whole = 'cel(á|é|ých|ou|ými|ý)';
+  return {
+    cardinals: createCardinals(),
+    scales: mergeForms(
+      appendEndings({ 1e6: 'milion', 1e12: 'bilion', 1e18: 'trilion' }, '[y|u|ů|em|ům|ech]'),
+      appendEndings({ 1e9: 'miliard', 1e15: 'biliard' }, '[a|y|u|ě|ou|ám|ami|ách]'),
+      {
+        100: 'set|stovky|stovek',
+        1000: 'tisíc[e|i|em|ů|ům|ích]|tisícovk(a|y|u)|tis',
+        1e6: 'mil',
+        1e9: 'mld',
+      },
+    ),
+    tensOrder: 'either',
+    tensJoiners: 'a',
+    decimalPoints: `${whole}|[desetinná] (čárka|tečka)`,
+    negativeSigns: 'minus|záporn(é|á|ých)',
+    ordinals: mergeForms(appendEndings(ordinalStems, 'ý|á|ou|é|ého'), {
+      1: 'první[ho]',
+      3: 'třetí[ho]',
+      100: 'st(ý|ou|é)',
+    }),
+    ordinalSuffixes: 'tou|hou|mou|tá|tý',
+    denominators: mergeForms(appendEndings(denominatorStems, 'in[a|y|u|ou|ami|ám]'), {
+      4: 'čtvrt(ě|i)',
+    }),
+    fractions: mergeForms(unitFractions, { '1/2': 'půl|půlk(a|u|y)', '1/4': 'čtvrt' }),
+    mixedNumberJoiners: `a|${whole} [a]`,
+  };
+}
+
+/** Excludes a fraction as `{b}`: "o třetinu" can mean 1/3 or a third of `{a}`. */
+function restrictAmount(pattern: string): string[] {
+  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
+}
+
+function createTerms(): PatternsByFormula {
+  const raised = '[umocněn(o|é|á|ý)|umocni[t|te]] na';
+  const root = 'odmocnin(a|u|y|ou)';
+  const from = '[z|ze]';
+  const discount = 'slev(a|u|y|ě|ou)';
+  const surcharge = '(dph|da(ň|ně|ní)|přirážk(a|u|ou)|marž(e|í)|spropitn(é|ého|ým))';
+  return {
+    'a^2': ['{a} na kvadrát', `(čtverec|kvadrát) ${from} {a}`],
+    'a^b': [
+      `{a} ${raised} {b:ordinal} [mocninu]`,
+      `{a} ${raised} (mocninu|exponent) {b}`,
+      // A fraction is excluded as the base: "čtvrt na osm" is a clock time.
+      `{a:number} ${raised} {b:number} [mocninu]`,
+      `{b:ordinal} mocnin(a|u|y) ${from} {a}`,
+      `{b:number} mocnin(a|u|y) ${from} {a}`,
+    ],
+    'a^(−b)': `{a} ${raised} minus {b:ordinal}`,
+    '√a': [`[druh(á|ou|é)] ${root} ${from} {a}`, '{a} pod odmocninou'],
+    '3√a': `kubick(á|ou) ${root} ${from} {a}`,
+    'b√a': [`{b:ordinal} ${root} ${from} {a}`],
+    'a%': '{a} procent[o|a|u|em|y|ech]',
+    'a×b': [
+      `{a:percent} ${from} {b}`,
+      '{a:fraction} (z|ze|čísla) {b}',
+      `{a:percent} ${surcharge} (z|ze) {b}`,
+      '{b:number} -krát (víc[e] než|tolik co) {a}',
+      `{b:number} -násob(ek|ku) ${from} {a}`,
+    ],
+    'a+b': [
+      ...restrictAmount('o {b} víc[e] než {a}'),
+      `{a} (s|se|plus) ${surcharge} {b:percent}`,
+      `{a} (s|se|plus) {b:percent} (${surcharge}|navíc)`,
+    ],
+    'a−b': [
+      'rozdíl[u] {a:expression} a {b}',
+      ...restrictAmount('o {b} (méně|míň) než {a}'),
+      `{a} (se|po|minus) ${discount} {b:percent}`,
+      `{a} (s|se|po|minus) {b:percent} ${discount}`,
+      `${discount} {b:percent} (z|ze|na) {a}`,
+      `{b:percent} ${discount} (z|ze|na) {a}`,
+    ],
+    '|a−b|': 'rozdíl[u] mezi {a:expression} a {b}',
+    'a÷b': [
+      '(podíl[u]|poměr) {a:expression} (a|k|ku) {b}',
+      `{b:ordinal} (část|díl) ${from} {a}`,
+      '{b:number} -krát (méně|míň) než {a}',
+    ],
+    a: ['(součet|součtu|suma|sumu) [z] {a:sum}', 'součin[u] {a:product}'],
+    '(a+b)÷2': `[aritmetický] průměr ${from} {a} a {b}`,
+    'a÷2': ['(polovin|půlk)(a|u|y) {a:number}', '{a} napůl'],
+    'a÷3': 'třetin(a|u|y) {a:number}',
+    'a÷4': 'čtvrtin(a|u|y) {a:number}',
+    'a÷5': 'pětin(a|u|y) {a:number}',
+    'a÷10': 'desetin(a|u|y) {a:number}',
+    'a×2': `dvojnásob(ek|ku) ${from} {a}`,
+    'a×3': `trojnásob(ek|ku) ${from} {a}`,
+    'a×12': '{a:number} (tucty|tuctů|tuctu)',
+    '12': 'tucet',
+    '1÷a': `převrácená hodnota ${from} {a}`,
+  };
+}
+
+/** The infinitive, imperative and future tense of each operation's verbs. */
+function createVerbs(): Record<'add' | 'subtract' | 'multiply' | 'divide', string> {
+  return {
+    add: '(přič(íst|ti|těte|tu|te|teš|teme)|připoč(ítej|ítat|ti|íst)|přid(at|ej|ejte|ám|áme))',
+    subtract:
+      '(odeč(íst|ti|těte|tu|te|teš|teme)|odečítej|odpočít(ej|at)|od(eber|ebrat)|uber[te]|ubrat)',
+    multiply: '([vy|z|roz]násob[it|te|í|ím|íš|íme])',
+    divide: '([vy|po|roz]děl[it|te|í|ím|íš|íme])',
+  };
+}
+
+const RESULT = '(to [celé|všechno]|ho|celé|[ten] výsledek)';
+
+/**
+ * A factor or divisor in the instrumental case follows the first operand without a preposition.
+ * Matching it as a word, not as a slot, decides the split: "vyděl dva tisíce pěti" is 2000÷5.
+ */
+function createInstrumentalCommands(): PatternsByFormula {
+  const { multiply, divide } = createVerbs();
+  const units = createInstrumentalUnits();
+  const teensAndTens = appendEndings(createTeensAndTens(), 'i');
+  const compounds = Object.entries(teensAndTens)
+    .filter(([value]) => Number(value) >= 20)
+    .flatMap(([tensValue, tens]) =>
+      Object.entries(units).map(([unitValue, unit]) => ({
+        [Number(tensValue) + Number(unitValue)]: groupForms(tens) + groupForms(unit),
+      })),
+    );
+  const instrumentals = mergeForms(units, teensAndTens, ...compounds, {
+    10: 'deseti|desíti',
+    100: 'stem',
+    1000: 'tisícem',
+  });
+  const commands: Record<string, string[]> = {};
+  for (const [value, forms] of Object.entries(instrumentals)) {
+    const word = groupForms(forms);
+    commands[`a×${value}`] = [`${multiply} {a} ${word}`, `${multiply} ${word}`];
+    commands[`a÷${value}`] = [`${divide} {a} ${word}`, `${divide} ${word}`];
+  }
+  return commands;
+}
+
+function createCommands(): PatternsByFormula {
+  const { add, subtract, multiply, divide } = createVerbs();
+  const toResult = '(k (tomu|výsledku))';
+  const fromResult = '((od|z) (toho|výsledku))';
+  const combine = '(seč(íst|ti|těte|tu|te|tou|teš|teme)|sčít(ej|at)|posčítej)';
+  const increase = '((zvyš|navyš)[te]|(zvýš|navýš|zvětš)(it|i|ete|eno|ené|ený|ím))';
+  const decrease = '(sniž[te]|(sníž|zmenš|poníž)(it|i|ete|eno|ené|ený|ím)|zlevni[t])';
+  const raise = 'umocn(i|it|ěte|ím)';
+  const parts = '([stejn(é|ých)] (díly|dílů|části)|lidi|osob[y])';
+  return {
+    'a+b': [
+      `${add} {b} (k|ke|ku) {a}`,
+      `(k|ke|ku) {a} ${add} [ještě] {b}`,
+      `${add} (k|ke|ku) {a:number} {b}`,
+      `{b} (${add}|přičteno) (k|ke|ku) {a}`,
+      `${add} ${toResult} [ještě] {b}`,
+      `${toResult} ${add} [ještě] {b}`,
+      `${add} {b} ${toResult}`,
+      `${combine} {a} (s|se) {b}`,
+      '{a} a {b} (dohromady|celkem)',
+      '{a:number} a {b:number}',
+      ...restrictAmount(`${increase} {a} o {b}`),
+      ...restrictAmount(`${increase} [${RESULT}] o {b}`),
+    ],
+    'a−b': [
+      `${subtract} {b} (od|z|ze) {a}`,
+      `(od|z|ze) {a} ${subtract} {b}`,
+      `${subtract} od {a:number} {b}`,
+      `{b} (${subtract}|odečteno) od {a}`,
+      `${subtract} ${fromResult} [ještě] {b}`,
+      `${fromResult} ${subtract} [ještě] {b}`,
+      `${subtract} {b} ${fromResult}`,
+      ...restrictAmount(`${decrease} {a} o {b}`),
+      ...restrictAmount(`${decrease} [${RESULT}] o {b}`),
+      'o kolik je {a} (víc[e]|větší) než {b}',
+      'o kolik je {b} (méně|míň|menší) než {a}',
+    ],
+    'a×b': [
+      `${multiply} {a} (s|se|číslem|krát) {b}`,
+      `${multiply} {a:number} {b:number}`,
+      `{a:number} ${multiply} {b:number}`,
+      `${multiply} ${RESULT} [krát] {b}`,
+      `${multiply} (číslem|krát) {b}`,
+      `${increase} {a:number} {b:number} -krát`,
+      `{b:percent} ${fromResult}`,
+      `{b:fraction} ${fromResult}`,
+    ],
+    'a÷b': [
+      `${divide} {a} (číslem|děleno) {b}`,
+      `${divide} {a} (na|mezi) {b} [${parts}]`,
+      `${divide} {a:number} {b:number}`,
+      `{a:number} ${divide} {b:number}`,
+      `${divide} ${RESULT} {b}`,
+      `${divide} číslem {b}`,
+      `${divide} [${RESULT}] (na|mezi) {b} [${parts}]`,
+      `${decrease} {a:number} {b:number} -krát`,
+      'kolikrát se {b} vejde do {a}',
+      'kolikrát se vejde {b} do {a}',
+      'kolikrát je {a} (víc[e]|větší) než {b}',
+    ],
+    a: [
+      `(${combine}|${add}) [dohromady] {a:sum} [dohromady]`,
+      `${multiply} [mezi sebou] {a:product} [mezi sebou]`,
+    ],
+    'a^b': [
+      `${raise} {a} na {b:ordinal} [mocninu]`,
+      `${raise} {a} na {b:number} [mocninu]`,
+      `${raise} ${RESULT} na {b:ordinal} [mocninu]`,
+    ],
+    '√a': 'odmocn(i|it|ěte) {a}',
+    'a÷2': [
+      `${divide} {a} (napůl|na polovinu)`,
+      `${divide} [${RESULT}] (napůl|na polovinu)`,
+      `${decrease} {a} (o|na) polovinu`,
+      `${decrease} [${RESULT}] (o|na) polovinu`,
+      'rozpul {a}',
+    ],
+    'a×1.5': [`${increase} {a} o polovinu`, `${increase} [${RESULT}] o polovinu`],
+    'a×2': ['zdvojnásob[it|te] {a}', `zdvojnásob[it|te] [${RESULT}]`],
+    'a×3': ['ztrojnásob[it|te] {a}', `ztrojnásob[it|te] [${RESULT}]`],
+    'a÷b×100': [
+      'kolik procent (je|tvoří|dělá) {a} (z|ze) {b}',
+      'kolik procent (z|ze) {b} (je|tvoří|dělá) {a}',
+      '{a} je kolik procent (z|ze) {b}',
+      '{a} (z|ze) {b} (je kolik procent|v procentech)',
+    ],
+  };
+}
 
 export function createCzechTable(): WordTable {
+  const { add, subtract } = createVerbs();
+  const bracket = 'závork(a|u|y)';
+  const open = '(otevř(i|ít|ete|ená|ení)|otevírací|levá|začátek)';
+  const close = '([u]zavř(i|ít|ete|ená|ení)|[u]zavírací|pravá|konec|ukonči[t])';
+  const equals = '(je|jsou|bude|to|dělá|dá|dává|činí|vyjde|vychází|rovná [se]|se rovná|rovno)';
   return {
     decimalSeparator: 'comma',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    groupsWithSpaces: true,
+    numbers: createNumbers(),
+    operators: {
+      add: `plus [ještě]|${add} [ještě]`,
+      subtract: `minus|bez|méně|míň|${subtract} [ještě]`,
+      multiply: '-krát|[vy|z]násoben(o|é|á|ý) [krát]',
+      divide: '[vy|po]dělen(o|é|á|ý)|lomeno|rozdělen(o|é) (na|mezi)',
+    },
+    openParentheses: `[${open}] ${bracket}|${bracket} ${open}`,
+    closeParentheses: `[${close}] ${bracket}|${bracket} ${close}`,
+    terms: createTerms(),
+    commands: mergeForms(createCommands(), createInstrumentalCommands()),
+    connectors:
+      'a|pak|potom|poté|následně|teď|nyní|ještě|nakonec|to|celé|všechno|[ten] výsledek|rovná se',
+    listJoiners: 'a',
+    articles: 'čísl(o|a|u|em|y)|čísel',
+    currencies: {
+      Kč: 'korun[a|y|u]|kč|kaček',
+      $: 'dolar[y|ů]',
+      '€': 'eur[o|a]',
+    },
+    leadIns: [
+      'ahoj|čau|dobrý den|hej|hele|haló|ok|okej|dobře|tak|takže|no|a|teď|kalkulačko|sayquals',
+      'prosím [tě|vás]|promiň[te]|rychle|jen|přesně|vlastně|přibližně|asi|zhruba|schválně|celkem|dohromady',
+      `kolik|kolika|co|čemu|jak[ý|á|é]|${equals}|se|zbyde|zbude|zbývá`,
+      'mi|mně|nám|pro mě|já|když|pokud|jestli|dostan(u|eš|eme)|by[ch|s|ste]',
+      '[ne](můžeš|můžete|mohl[a]|víš|víte)|umíš|dokážeš|chci|chtěl[a]|rád[a]|potřebuj(u|i)|potřeboval[a]|zkus[te]|zajímá mě|zajímalo by mě',
+      'řekn(i|ěte|eš)|říct|říci|pověz[te]|ukaž[te]|ukázat|dej[te]|dát|poraď[te]|vědět|znát',
+      '[s|vy|pře]počít(ej|ejte|at|áš)|(s|vy)poč(ti|íst|těte)|[vy]řeš[it|te]|najdi|najít|zjisti[t]|urči[t]|udělej|proveď|vezmi',
+      'pomoz[te] [s]|pomoc(t|i) [s]|pomůžeš|výsled(ek|kem) [z|ze|pro]|odpověď [na]|hodnot(a|u)|řešení|otázka',
+      '[tento|tenhle|následující] (příklad[u]|výraz[u]|výpoč(et|tu)|rovnic(e|i))',
+    ],
+    closings: [
+      'prosím [tě|vás]|děkuj(u|i)|díky|dík|pro mě|mi|rychle|přesně|celkem|dohromady',
+      `kolik|kolika|co|čemu|${equals}|se|zbyde|zbude|dostan(u|eš|eme)`,
+      '[a] [jaký (je|bude)] výsledek|(s|vy)počítej',
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 krát 7', expression: '12×7' },
+      { category: 'basic', transcript: 'odečti 18 od 250', expression: '250−18' },
+      { category: 'basic', transcript: 'kolik je 3 miliony děleno 12', expression: '3000000÷12' },
+      { category: 'decimal', transcript: 'dvě celé pět plus 4', expression: '2.5+4' },
+      { category: 'percent', transcript: '15 procent z 80', expression: '15%×80' },
+      { category: 'percent', transcript: '200 plus 10 procent', expression: '200+10%' },
+      { category: 'percent', transcript: '60 se slevou 25 procent', expression: '60−25%' },
+      { category: 'power', transcript: '9 na druhou', expression: '9^2' },
+      { category: 'power', transcript: '2 na šestnáctou', expression: '2^16' },
+      { category: 'root', transcript: 'odmocnina ze 169', expression: '√169' },
+      { category: 'root', transcript: 'čtvrtá odmocnina z 81', expression: '4√81' },
+      { category: 'fraction', transcript: 'dvě třetiny z 90', expression: '2÷3×90' },
+      { category: 'fraction', transcript: 'jedna a půl krát 8', expression: '1.5×8' },
+      {
+        category: 'parentheses',
+        transcript: 'závorka 4 plus 5 konec závorky krát 3',
+        expression: '(4+5)×3',
+      },
+      {
+        category: 'parentheses',
+        transcript: '4 plus 5, to celé děleno třemi',
+        expression: '(4+5)÷3',
+      },
+      { category: 'continuation', transcript: 'krát 4', expression: '×4' },
+      { category: 'continuation', transcript: 'vyděl to dvěma', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'plus',
+      'minus',
+      'krát',
+      'děleno',
+      'lomeno',
+      'přičti',
+      'odečti',
+      'vynásob',
+      'vyděl',
+      'celá',
+      'celé',
+      'celých',
+      'procent',
+      'procent z',
+      'se slevou',
+      'na druhou',
+      'na třetí',
+      'odmocnina z',
+      'třetí odmocnina z',
+      'závorka',
+      'konec závorky',
+      'polovina z',
+      'součet',
+      'rovná se',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'minus {value}',
+      approximate: 'přibližně {value}',
+      decimal: '{integer} čárka {fraction}',
+      longNumber: 'dlouhé číslo, počet číslic: {count}, první číslice: {digits}',
     },
   };
 }
