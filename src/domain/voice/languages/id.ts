@@ -1,25 +1,253 @@
-import type { WordTable } from '../wordTable';
+import { groupForms, mergeForms } from '../lexicon/forms';
+import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+function createNumbers(): NumberTable {
+  const digitsFromTwo = {
+    2: 'dua',
+    3: 'tiga',
+    4: 'empat',
+    5: 'lima',
+    6: 'enam',
+    7: 'tujuh',
+    8: '[de]lapan',
+    9: 'sembilan',
+  };
+  const teens = Object.fromEntries(
+    Object.entries(digitsFromTwo).map(([digit, word]) => [`1${digit}`, `${word} belas`]),
+  );
+  const cardinals = mergeForms(digitsFromTwo, teens, {
+    0: 'nol|kosong',
+    1: 'satu',
+    10: 'sepuluh',
+    11: 'sebelas',
+    100: 'seratus',
+    1000: 'seribu',
+    1e6: 'sejuta',
+    1e9: 'semil(i|y)ar',
+    1e12: 'setril(i|y)un',
+  });
+  const slang = {
+    25: 'jigo',
+    50: 'gocap',
+    100: 'cepek',
+    500: 'gopek',
+    1000: 'seceng',
+    2000: 'noceng',
+    5000: 'goceng',
+    1e4: 'ceban',
+  };
+  return {
+    cardinals: mergeForms(cardinals, slang),
+    scales: {
+      10: 'puluh',
+      100: 'ratus',
+      1000: 'ribu|rb',
+      1e6: 'juta|jt',
+      1e9: 'mil(i|y)ar[d]',
+      1e12: 'tril(i|y|iy)un',
+      1e15: 'kuadriliun',
+      1e18: 'kuintiliun',
+    },
+    decimalPoints: 'koma|titik',
+    negativeSigns: 'minus|min|negatif',
+    fractions: {
+      ...Object.fromEntries(
+        Object.entries(cardinals)
+          .filter(([value]) => Number(value) > 1)
+          .map(([value, forms]) => [`1/${value}`, `seper${groupForms(forms)}`]),
+      ),
+      '1/2': 'setengah|separu[h]|separo[h]|seperdua',
+    },
+    numeratorLinks: 'per',
+    mixedNumberJoiners: 'dan',
+    offsetsAfter: {
+      '1/2': 'setengah',
+      '1/3': 'sepertiga',
+      '1/4': 'seperempat',
+      '3/4': 'tiga perempat',
+    },
+  };
+}
+
+function createTerms(): PatternsByFormula {
+  const of = '(dari[pada]|-nya [dari])';
+  const between = '[dari|antara]';
+  const and = '(dan|dengan|sama)';
+  const power = '(pangkat|dipangkat(kan|in) [dengan]|berpangkat)';
+  return {
+    'a^2': ['{a} (kuadrat|dikuadratkan)', `(kuadrat|pangkat dua) [${of}] {a:number}`],
+    'a^3': ['{a} kubik', `kubik [${of}] {a}`],
+    'a^b': [`{a} ${power} [ke] {b}`, `pangkat {b:number} dari {a}`],
+    '√a': [`akar [kuadrat] [${of}] {a}`, '{a} diakar[kan]'],
+    '3√a': `akar kubik [${of}] {a}`,
+    'b√a': [`akar pangkat {b:number} [${of}] {a}`, `akar [ke-] {b:number} dari {a}`],
+    'a%': '{a} (persen|prosen|perseratus)',
+    'a×b': [
+      `{a:percent} [${of}] {b}`,
+      // Without dari, "setengah tiga" is the clock time 2:30.
+      `{a:fraction} ${of} {b}`,
+      `{a:number} kali lipat [${of}] {b}`,
+      `{a:number} kali ${of} {b}`,
+      '{a} [di]kali {b:number} kali lipat',
+    ],
+    'a+b': '{b} lebih (banyak|besar) dari[pada] {a}',
+    '|a−b|': `(selisih|beda|perbedaan) ${between} {a} ${and} {b}`,
+    'a−b': [
+      `pengurangan ${between} {a} (${and}|oleh) {b}`,
+      '(diskon|potongan [harga]|korting) {b:percent} (dari|untuk|atas) [harga] {a}',
+      '{b} lebih (sedikit|kecil) dari[pada] {a}',
+    ],
+    'a÷b': `(hasil bagi|pembagian) ${between} {a} (${and}|oleh) {b}`,
+    a: [
+      `(jumlah|penjumlahan|pertambahan|penambahan|total|hasil tambah) ${between} {a:sum}`,
+      `(hasil kali|perkalian) ${between} {a:product}`,
+      '(pajak|ppn|tip|bunga) {a:percent}',
+    ],
+    '(a+b)÷2': `rata-rata ${between} {a} ${and} {b}`,
+    'a×2': `(dobel|double) [${of}] {a}`,
+    'a×12': '{a:number} lusin',
+    '12': 'selusin',
+    '1÷a': 'kebalikan [dari] {a}',
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  const it = '[-nya|itu|hasilnya]';
+  const withWord = '(dengan|sama)';
+  const add = '((tambah|menambah)[kan|in|i]|(jumlah|menjumlah|total)(kan|in)|menjumlah|gabungkan)';
+  const subtract = '((kurang|mengurang)(i|kan|in)|kurang|potong|ambil)';
+  const multiply = '(kali[kan|in]|mengali(kan|in))';
+  const divide = '([mem]bagi[kan|in]|bagilah)';
+  return {
+    'a+b': [
+      `${add} {a} (${withWord}|dan) {b}`,
+      `${add} {b} (ke [dalam]|[ke]pada) {a}`,
+      '{b} ditambahkan (ke|[ke]pada) {a}',
+      '{a} (naik|dinaikkan|bertambah|meningkat) [sebesar|sebanyak] {b}',
+      'naikkan {a} (sebesar|sebanyak) {b}',
+      'naikkan {a} {b:percent}',
+      `(tambah(kan|in)|jumlahkan) ${it} [${withWord}] {b}`,
+    ],
+    'a−b': [
+      `${subtract} {b} dari {a}`,
+      `${subtract} {a} (${withWord}|sebanyak|sebesar) {b}`,
+      // After a division sisa is the remainder, so it is not a lead-in or a closing.
+      'sisa[nya] [dari|jika|kalau] {a} ([di]kurang[i]|-) {b}',
+      '{a} ([di]kurang[i]|diambil|-) {b:operand} [berapa] sisa[nya]',
+      '{b} (dikurangkan|diambil) dari {a}',
+      '{a} (turun|diturunkan|berkurang|dipotong|potong|diambil) [sebesar|sebanyak] {b}',
+      '{a} [dengan|setelah|dapat|kena|dikurangi] ([di]diskon|potongan [harga]|korting) [sebesar] {b}',
+      'turunkan {a} (sebesar|sebanyak) {b}',
+      `(kurang(kan|in)|potong|diskon) ${it} [${withWord}] {b}`,
+    ],
+    'a×b': [`${multiply} {a} (${withWord}|dan) {b}`, `${multiply} ${it} ${withWord} {b}`],
+    'a÷b': [
+      `${divide} [rata] {a} (${withWord}|oleh|[men]jadi|ke|untuk) {b} [bagian|orang]`,
+      '{a} dibagi [rata] [menjadi|jadi|ke|untuk] {b} (bagian|orang)',
+      `${divide} ${it} (${withWord}|[men]jadi) {b}`,
+    ],
+    a: [
+      `${add} {a:sum}`,
+      '{a:sum} (dijumlah[kan]|ditambahkan|ditotal|digabung[kan])',
+      '(kalikan|mengalikan) {a:product}',
+      '{a:product} dikalikan',
+    ],
+    'a^2': ['kuadratkan {a}', `kuadratkan ${it}`],
+    'a^b': [`pangkatkan {a} ${withWord} {b}`, `pangkatkan ${it} [${withWord}] {b}`],
+    '√a': 'akarkan {a}',
+    'a×2': ['[lipat] gandakan {a}', '{a} (digandakan|dilipatgandakan)', `gandakan ${it}`],
+    'a÷b×100': ['{a} [itu|adalah] berapa persen[nya] dari {b}', 'berapa persen[kah] {a} dari {b}'],
+  };
+}
 
 export function createIndonesianTable(): WordTable {
+  const bracket = '[tanda] kurung';
+  const withWord = '[dengan|sama]';
+  const answer = '(hasil|jawaban|nilai|solusi)[nya]';
+  const politeness =
+    'tolong|dong|donk|deh|ya|sih|nih|tuh|yah|lah|kah|coba|berapa[kah|an]|brp|apa[kah]|kira-kira|(untuk|buat) (saya|aku)|untukku';
   return {
     decimalSeparator: 'comma',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    numbers: createNumbers(),
+    operators: {
+      add: `[di]tambah ${withWord}|ditambah(kan|in|i) ${withWord}|dijumlah[kan] (dengan|sama)|plus`,
+      subtract: `[di]kurang[i] ${withWord}|dikurang(kan|in) ${withWord}|dikurangi oleh|minus|min`,
+      multiply: `[di]kali[kan|in] ${withWord}`,
+      divide: '[di]bagi [dengan|sama|oleh]|dibagi ([men]jadi|rata)|dibagikan (dengan|ke)|per',
+    },
+    openParentheses: `buka ${bracket}|${bracket} [buka]|dalam kurung`,
+    closeParentheses: `tutup ${bracket}|${bracket} tutup`,
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors:
+      'lalu|kemudian|terus|trus|dan|(setelah|habis|sesudah) itu|selanjutnya|baru|hasilnya|semua[nya]|lagi',
+    listJoiners: 'dan|dengan|sama',
+    articles: 'angka|bilangan|positif',
+    currencies: { Rp: 'rupiah|rp|perak', $: 'dol[l]ar', '€': 'euro' },
+    leadIns: [
+      politeness,
+      'hai|hei|halo|ok[e]|eh|nah|jadi|permisi|maaf|kalkulator|sekarang|cepat|mohon|silakan|ayo|minta',
+      'bisa[kah]|dapat[kah]|boleh[kah]|mau[kah]|ingin|pengen|perlu|butuh|kamu|anda|kau|saya|aku|gue|kita|-ku',
+      '[meng]hitung[kan|lah|in]|itung[in]|[men]cari[kan|lah]|tentukan|temukan|selesaikan|kerjakan|pecahkan|jawab[lah]|[mem]bantu[in]',
+      '([mem]beri|kasih) (tahu|tau)[kan]|[mem]beritahuku|beri[kan]|kasih|katakan|sebutkan|tunjukkan|bilang|ta[h]u[kah] [tidak|[e]nggak|ga[k]]|bisa (tidak|[e]nggak|ga[k])|mengetahui|[ber]tanya|[ke]pada (saya|aku)',
+      `${answer} [dari[pada]|untuk|atas]|jumlah[nya] [dari]|total[nya] [dari]|soal|pertanyaan|perhitungan|matematika|ini|itu|berikut`,
+      'jika|kalau|kalo|[apa]bila|misal[nya|kan]|bagaimana|gimana|cara|adalah|harga|yang [saya|kita] (dapat|peroleh)[kan]',
+    ],
+    closings: [
+      politeness,
+      `${answer}|sama dengan|adalah|ialah|itu|[men]jadi[nya]|ada|akan|maka|dapat[nya]|menghasilkan|tinggal|total[nya]|jumlahnya|semuanya|harganya|-nya`,
+      'terima kasih|makasih|please|hitung[kan|in]|bisa|kamu|ta[h]u [tidak|[e]nggak|ga[k]]',
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 kali 7', expression: '12×7' },
+      { category: 'basic', transcript: 'kurangkan 18 dari 250', expression: '250−18' },
+      { category: 'basic', transcript: 'berapa 3 juta dibagi 12', expression: '3000000÷12' },
+      { category: 'decimal', transcript: '19 koma 9 kali 3 tambah 5', expression: '19.9×3+5' },
+      { category: 'percent', transcript: '15 persen dari 80', expression: '15%×80' },
+      { category: 'percent', transcript: '200 tambah 10 persen', expression: '200+10%' },
+      { category: 'percent', transcript: '60 ribu diskon 25 persen', expression: '60000−25%' },
+      { category: 'power', transcript: '9 kuadrat', expression: '9^2' },
+      { category: 'power', transcript: '2 pangkat 16', expression: '2^16' },
+      { category: 'root', transcript: 'akar dari 169', expression: '√169' },
+      { category: 'root', transcript: 'akar pangkat tiga dari 64', expression: '3√64' },
+      { category: 'fraction', transcript: 'dua pertiga dari 90', expression: '2÷3×90' },
+      { category: 'fraction', transcript: 'satu setengah kali 8', expression: '1.5×8' },
+      {
+        category: 'parentheses',
+        transcript: 'buka kurung 4 tambah 5 tutup kurung kali 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'parentheses', transcript: '4 tambah 5 lalu dibagi 3', expression: '(4+5)÷3' },
+      { category: 'continuation', transcript: 'kali 4', expression: '×4' },
+      { category: 'continuation', transcript: 'hasilnya dibagi 2', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'tambah',
+      'ditambah',
+      'kurang',
+      'dikurangi',
+      'kali',
+      'dikali',
+      'bagi',
+      'dibagi',
+      'koma',
+      'minus',
+      'persen',
+      'diskon',
+      'kuadrat',
+      'pangkat',
+      'akar',
+      'akar kuadrat',
+      'buka kurung',
+      'tutup kurung',
+      'setengah',
+      'sama dengan',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'minus {value}',
+      approximate: 'kira-kira {value}',
+      decimal: '{integer} koma {fraction}',
+      longNumber: 'bilangan {count} digit yang diawali {digits}',
     },
   };
 }

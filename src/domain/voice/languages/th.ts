@@ -1,25 +1,232 @@
-import type { WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const DIGITS_FROM_TWO = {
+  2: 'สอง',
+  3: 'สาม',
+  4: 'สี่',
+  5: 'ห้า',
+  6: 'หก',
+  7: 'เจ็ด',
+  8: 'แปด',
+  9: 'เก้า',
+};
+const LARGE_SCALES = { 1000: 'พัน', 1e4: 'หมื่น', 1e5: 'แสน', 1e6: 'ล้าน' };
+
+function createNumbers(): NumberTable {
+  return {
+    // ร้อยนึง and พันนึง are 100 and 1000, so นึง is not a cardinal that could add 1 to them.
+    cardinals: {
+      0: 'ศูนย์',
+      1: 'หนึ่ง|เอ็ด',
+      ...DIGITS_FROM_TWO,
+      20: 'ยี่สิบ|ยี่บ',
+      100: 'ร้อยนึง',
+      1000: 'พันนึง',
+      1e4: 'หมื่นนึง',
+      1e5: 'แสนนึง',
+      1e6: 'ล้านนึง',
+    },
+    scales: { 10: 'สิบ', 100: 'ร้อย', ...LARGE_SCALES, 1e12: 'ล้านล้าน' },
+    decimalPoints: 'จุด[ทศนิยม]',
+    negativeSigns: '[ติด]ลบ',
+    homophones: { 1: 'นึง' },
+    fractions: { '1/2': 'ครึ่ง[หนึ่ง|นึง]' },
+    numeratorLinks: 'ส่วน|ใน',
+    mixedNumberJoiners: '[และ|กับ]เศษ',
+    offsetsAfter: { '1/2': 'ครึ่ง' },
+    minimumFractionalScale: 100,
+  };
+}
+
+/**
+ * In speech a digit after a large scale counts in the next lower position: พันห้า is 1500 and
+ * สองหมื่นห้า is 25000. A number that starts with หนึ่ง keeps its formal value, and so does
+ * สองพันห้า, which is also the everyday way to say 2005.
+ */
+function createShortNumbers(): PatternsByFormula {
+  const digits = Object.entries(DIGITS_FROM_TWO);
+  const shortNumbers: Record<string, Forms> = {};
+  for (const [scale, scaleWord] of Object.entries(LARGE_SCALES)) {
+    for (const [first, firstWord] of [['1', ''], ...digits]) {
+      for (const [second, secondWord] of digits) {
+        if (scale === '1000' && firstWord !== '') continue;
+        const value = (Number(`${first}${second}`) * Number(scale)) / 10;
+        shortNumbers[value] = `${firstWord}${scaleWord}${secondWord}`;
+      }
+    }
+  }
+  return shortNumbers;
+}
+
+function createTerms(): PatternsByFormula {
+  const of = '(ของ|จาก)';
+  const between = '[ของ|ระหว่าง]';
+  const and = '(กับ|และ)';
+  const root = '(รูท|รูต|รู้ท|รู๊ท|root)';
+  const squareRoot = `(สแควร์${root}|สแคว${root}|square root|${root}|[ค่า]ราก|กรณฑ์)`;
+  return {
+    'a^b': '{a} [ยก]กำลัง [ที่|ด้วย] {b}',
+    'a^2': ['กำลังสองของ {a}', '{a} สแควร์'],
+    'a^3': 'กำลังสามของ {a}',
+    '√a': `[ถอด] ${squareRoot} [ที่สอง] [ของ] {a}`,
+    'b√a': [
+      `[ถอด] ([ค่า]ราก|กรณฑ์|${root}) [อันดับ]ที่ {b:number} [ของ] {a}`,
+      `[ถอด] (ราก|${root}) {b:number} ของ {a}`,
+      `[ถอด] สแควร์${root} ที่ {b:number} ของ {a}`,
+    ],
+    '3√a': `(คิวบ์${root}|รากลูกบาศก์|รากที่สาม) [ของ] {a}`,
+    'a%': ['{a} (เปอร์เซ็นต์|เปอร์เซนต์|เปอร์เซ็น|เปอร์เซน|เปอเซ็น)', 'ร้อยละ {a:number}'],
+    'a×b': [
+      `{a:percent} ${of} {b}`,
+      `{a:fraction} ${of} {b}`,
+      '{a:number} เท่า(ของ|ตัวของ) {b}',
+      `ผลคูณ ${between} {a} ${and} {b}`,
+    ],
+    'a+b': `ผล(บวก|รวม) ${between} {a} ${and} {b}`,
+    '|a−b|': `(ผลต่าง|ส่วนต่าง|ความ[แตก]ต่าง) ${between} {a} ${and} {b}`,
+    'a−b': [`ผลลบ ${between} {a} ${and} {b}`, `(ส่วนลด|ลด[ราคา]) {b:percent} ${of} {a}`],
+    'a÷b': `ผลหาร ${between} {a} (${and}|ด้วย) {b}`,
+    a: [
+      `ผล(บวก|รวม) ${between} {a:sum}`,
+      `ผลคูณ ${between} {a:product}`,
+      'เศษ {a:fraction}',
+      '(ภาษี[มูลค่าเพิ่ม]|แวต|vat|ทิป|ค่าบริการ) {a:percent}',
+    ],
+    '(a+b)÷2': `ค่าเฉลี่ย ${between} {a} ${and} {b}`,
+    'a×12': '{a:number} โหล',
+    '1÷a': 'ส่วนกลับของ {a}',
+    ...createShortNumbers(),
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  const increase = '(เพิ่ม[ขึ้น][อีก]|ขึ้น[ราคา]|บวกเพิ่ม[อีก])';
+  const decrease = '(ลด[ลง|ราคา|ไป][อีก]|หัก[ออก|ไป][ด้วย]|เอาออก[ไป]|[หัก|ได้|มี]ส่วนลด)';
+  // After a division this asks for the remainder, so it is not a closing.
+  const remains = '[แล้ว][จะ][คง]เหลือ';
+  const subtract = '(ลบ|หัก)';
+  return {
+    'a+b': [
+      '(บวก|เพิ่ม|รวม) {b} [เข้า][ไป](กับ|ใน|ให้[กับ]) {a}',
+      '(บวก|รวม) {a} (ด้วย|และ) {b}',
+      `{a} ${increase} {b}`,
+      `${increase} {b}`,
+      'เพิ่ม {a} (ขึ้น|อีก|ขึ้นอีก) {b}',
+    ],
+    'a−b': [
+      `(${subtract}|ลด) {b} [ออก]จาก {a:operand} [${remains}]`,
+      `{b} [ไป|มา] ${subtract}[ออก]จาก {a}`,
+      'เอา {b} ออกจาก {a}',
+      'ลบ {a} ด้วย {b}',
+      `{a} ${decrease} {b:operand} [${remains}]`,
+      `{a} (ลบ[ออก][ด้วย|กับ]|-) {b:operand} ${remains}`,
+      `${decrease} {b}`,
+      'ลด {a} ลง {b}',
+      '{a} มากกว่า {b} [อยู่] เท่า(ไร|ไหร่|ใด)',
+    ],
+    'a×b': ['คูณ {a} (ด้วย|กับ) {b}', '{a} (เพิ่มเป็น|คูณ) {b} เท่า'],
+    'a÷b': [
+      'หาร {a} ด้วย {b}',
+      'แบ่ง {a} [ออก](เป็น|ให้|ด้วย) {b} [ส่วน|คน|กลุ่ม] [เท่าๆกัน]',
+      '{a} (แบ่ง[ออก][เป็น|ให้|กัน]|หาร[กัน]) {b} (ส่วน|คน|กลุ่ม) [เท่าๆกัน]',
+      '{b} ไปหาร {a}',
+      '{a} เป็นกี่เท่าของ {b}',
+    ],
+    a: [
+      '(รวม|บวก[เลข]) {a:sum} เข้าด้วยกัน',
+      'รวม {a:sum}',
+      '{a:sum} [มา](รวม|บวก)(กัน|เข้าด้วยกัน)',
+      '{a:product} [มา]คูณกัน',
+    ],
+    'a÷2': ['{a} (แบ่ง|หาร|ลด)ครึ่ง[หนึ่ง|นึง|ราคา]', '(แบ่ง|หาร|ลด)ครึ่ง', 'แบ่งครึ่ง {a}'],
+    'a÷b×100': '{a} [คิด]เป็น(กี่เปอร์เซ็นต์|ร้อยละเท่า(ไร|ไหร่|ใด))ของ {b}',
+  };
+}
 
 export function createThaiTable(): WordTable {
+  const answer = '(คำตอบ|ผลลัพธ์|ผลลัพท์|ผล|ค่า)';
+  const howMuch = '(เท่า(ไร|ไหร่|ไหร|ใด)|อะไร)';
+  const politeness =
+    'ครับ[ผม]|คับ|ค่ะ|คะ|จ๊ะ|จ้ะ|จ้า|ฮะ|นะ|หน่อย|ที|สิ|ซิ|ให้|ฉัน|ผม|หนู|เรา|ดิฉัน|ได้(ไหม|มั้ย|หรือไม่|หรือเปล่า)|ไหม|มั้ย';
   return {
     decimalSeparator: 'dot',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    isUnspaced: true,
+    numbers: createNumbers(),
+    operators: {
+      add: '[มา|ไป]บวก[กับ|ด้วย|อีก|เข้ากับ]|[มา|ไป]รวม[เข้า]กับ',
+      subtract: '[มา]ลบ[ออก][ด้วย|กับ|อีก]|ไปลบ[ออก]ด้วย',
+      multiply: '[มา|ไป]คูณ[ด้วย|กับ]',
+      divide: '[มา]หาร[ด้วย|กับ]|ไปหารด้วย|แบ่งด้วย',
+    },
+    openParentheses: 'เปิดวงเล็บ|[ใน]วงเล็บ[เปิด]',
+    closeParentheses: 'ปิดวงเล็บ|วงเล็บปิด',
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors: 'แล้ว[ก็]|[หลัง]จากนั้น|ต่อด้วย|ทั้งหมด|สุดท้าย|[เอา|นำ](ผลลัพธ์|คำตอบ)[ที่ได้]|แล้ว(เอา|นำ)',
+    listJoiners: 'กับ|และ',
+    articles: '[ตัว]เลข|จำนวน',
+    currencies: { '฿': '[กี่]บาท', $: 'ดอลลาร์', '€': 'ยูโร' },
+    leadIns: [
+      politeness,
+      'สวัสดี|หวัดดี|เฮ้|โอเค|เอ่อ|อืม|นี่|ขอโทษ|เครื่องคิดเลข|ตอนนี้|แล้ว|คุณ|เธอ',
+      'ช่วย|กรุณา|โปรด|รบกวน|ขอ|ลอง|จง|สามารถ|อยาก[จะ]|ต้องการ|ถาม|รู้|ทราบ|จะ|ว่า|ดู|ด้วย',
+      'คำนวณ|คำนวน|คิด[เลข]|หา|บอก|ตอบ|แก้[โจทย์|สมการ]|แสดง|โจทย์',
+      `${answer}[ของ|จาก|สำหรับ]|การ|${howMuch}[คือ]`,
+      'ถ้า[หาก]|หาก|เมื่อ|สมมติ|เอา|นำ|มี|ราคา',
+    ],
+    closings: [
+      politeness,
+      `${howMuch}|กี่[บาท]|${answer}|เท่ากับ|เท่ากัน|ได้|เป็น|คือ|มี|จะ|ออกมา|คิดเป็น|มัน|ก็|แล้ว|ทั้งหมด|รวม[เป็น]|ประมาณ|คนละ`,
+      'เหรอ|หรอ|ล่ะ|อ่ะ|อะ|เอ่ย|กันแน่|ด้วย|ขอบคุณ|ช่วย|บอก|คิด|คำนวณ|ตอบ|รู้|ยังไง|อย่างไร',
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 คูณ 7', expression: '12×7' },
+      { category: 'basic', transcript: 'ลบ 18 ออกจาก 250', expression: '250−18' },
+      { category: 'basic', transcript: '3 ล้านหาร 12 ได้เท่าไหร่', expression: '3000000÷12' },
+      { category: 'decimal', transcript: 'สิบเก้าจุดเก้าคูณ 3 บวก 5', expression: '19.9×3+5' },
+      { category: 'percent', transcript: '15 เปอร์เซ็นต์ของ 80', expression: '15%×80' },
+      { category: 'percent', transcript: '200 บวก 10 เปอร์เซ็นต์', expression: '200+10%' },
+      { category: 'percent', transcript: '600 บาทลด 25 เปอร์เซ็นต์', expression: '600−25%' },
+      { category: 'power', transcript: '9 ยกกำลังสอง', expression: '9^2' },
+      { category: 'power', transcript: '2 ยกกำลัง 16', expression: '2^16' },
+      { category: 'root', transcript: 'สแควร์รูท 169', expression: '√169' },
+      { category: 'root', transcript: 'รากที่สามของ 64', expression: '3√64' },
+      { category: 'fraction', transcript: 'สองในสามของ 90', expression: '2÷3×90' },
+      {
+        category: 'parentheses',
+        transcript: 'วงเล็บเปิด 4 บวก 5 วงเล็บปิดคูณ 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'parentheses', transcript: '4 บวก 5 แล้วหารด้วย 3', expression: '(4+5)÷3' },
+      { category: 'continuation', transcript: 'คูณ 4', expression: '×4' },
+      { category: 'continuation', transcript: 'แล้วหารด้วย 2', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'บวก',
+      'ลบ',
+      'คูณ',
+      'หาร',
+      'หารด้วย',
+      'จุด',
+      'ติดลบ',
+      'เปอร์เซ็นต์',
+      'ร้อยละ',
+      'ยกกำลัง',
+      'สแควร์รูท',
+      'รากที่สอง',
+      'รากที่สาม',
+      'เศษ',
+      'ส่วน',
+      'ครึ่งหนึ่ง',
+      'วงเล็บเปิด',
+      'วงเล็บปิด',
+      'เท่ากับ',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'ลบ {value}',
+      approximate: 'ประมาณ {value}',
+      decimal: '{integer} จุด {fraction}',
+      longNumber: 'จำนวน {count} หลัก ขึ้นต้นด้วย {digits}',
     },
   };
 }

@@ -1,25 +1,234 @@
-import type { WordTable } from '../wordTable';
+import { mergeForms } from '../lexicon/forms';
+import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const DIGITS_FROM_TWO = {
+  2: 'hai',
+  3: 'ba',
+  4: 'bốn',
+  5: 'năm',
+  6: 'sáu',
+  7: '(bảy|bẩy)',
+  8: 'tám',
+  9: 'chín',
+};
+const SPEAKER = '(tôi|mình|em|anh|chị|tớ|tao|tui|con|cháu)';
+
+/** In speech mươi is often dropped: hai mốt is 21, and ba bảy is 37. */
+function createShortTens(): FormsByValue {
+  const units = { ...DIGITS_FROM_TWO, 1: 'mốt', 4: '(tư|bốn)', 5: '(lăm|nhăm|chục rưỡi)' };
+  return Object.fromEntries(
+    Object.entries(DIGITS_FROM_TWO).flatMap(([tens, tensWord]) =>
+      Object.entries(units).map(([unit, unitWord]) => [tens + unit, `${tensWord} ${unitWord}`]),
+    ),
+  );
+}
+
+function createNumbers(): NumberTable {
+  return {
+    cardinals: mergeForms(DIGITS_FROM_TWO, createShortTens(), {
+      0: 'không',
+      1: 'một|mốt',
+      4: 'tư',
+      5: 'lăm|nhăm',
+      10: 'mười',
+      15: 'mười (lăm|nhăm|năm)|[một] chục rưỡi',
+      20: 'hăm',
+      30: 'băm',
+    }),
+    scales: {
+      10: 'mươi|chục',
+      100: 'trăm',
+      1000: 'nghìn|ngàn|k',
+      1e4: 'vạn',
+      1e6: 'triệu',
+      1e9: 'tỷ|tỉ',
+      1e12: '(nghìn|ngàn) (tỷ|tỉ)',
+    },
+    scaleJoiners: '[không (nghìn|ngàn)] [không trăm] (linh|lẻ)|[không (nghìn|ngàn)] không trăm',
+    hasElidedScale: true,
+    decimalPoints: 'phẩy|phảy|chấm',
+    negativeSigns: 'âm|trừ',
+    fractions: { '1/2': '[một|phân] nửa' },
+    numeratorLinks: 'phần',
+    mixedNumberJoiners: 'và',
+    offsetsAfter: { '1/2': 'rưỡi|rưởi' },
+    minimumFractionalScale: 100,
+  };
+}
+
+function createTerms(): PatternsByFormula {
+  const of = '[của|giữa] [(hai|ba|các) số]';
+  const and = '(và|với)';
+  const power = '(mũ|(lũy|luỹ) thừa)';
+  return {
+    'a^2': ['{a} bình [phương]', 'bình phương [của] {a}'],
+    'a^3': ['{a} lập phương', 'lập phương [của] {a}'],
+    'a^b': [`{a} ${power} [bậc] {b}`, `${power} [bậc] {b:number} của {a}`],
+    '√a': '[khai] căn [thức|bậc hai] [của] {a}',
+    '3√a': '[khai] căn bậc ba [của] {a}',
+    'b√a': ['[khai] căn bậc {b:number} [số học] [của] {a}', 'căn {b:number} của {a}'],
+    'a%': '{a} phần trăm',
+    'a×b': [
+      '{a:percent} [của|trong|trên [tổng]] {b}',
+      '{a:fraction} (của|trong) {b}',
+      'gấp {a:number} lần [của] {b}',
+      'gấp {a:number} của {b}',
+      '{a:number} lần của {b}',
+      '{a} gấp [lên] {b:number} [lần]',
+    ],
+    'a−b': `hiệu [số] ${of} {a} (${and}|trừ) {b}`,
+    '|a−b|': `[sự|độ] chênh lệch ${of} {a} ${and} {b}`,
+    'a÷b': `(thương [số]|(tỉ|tỷ) số) ${of} {a} (${and}|chia [cho]) {b}`,
+    a: [
+      `tổng [số|cộng] ${of} {a:sum}`,
+      `tích [số] ${of} {a:product}`,
+      '(thuế [vat]|vat) {a:percent}',
+      '{a:percent} (thuế [vat]|vat|tiền (tip|boa))',
+    ],
+    '(a+b)÷2': `trung bình [cộng] ${of} {a} ${and} {b}`,
+    'a÷2': '[một|phân] nửa {a:number}',
+    'a×2': ['(gấp|nhân) đôi [của] {a}', '{a} (gấp|nhân) đôi [lên]'],
+    'a×3': 'gấp ba {a:number}',
+    'a×1.5': ['gấp rưỡi [của] {a}', '{a} gấp rưỡi'],
+    'a×12': '{a:number} tá',
+    '1÷a': 'nghịch đảo [của] {a}',
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  const increase = '(tăng [thêm|lên|giá])';
+  const decrease = '([được] (giảm [giá|đi|bớt|xuống bớt]|chiết khấu|khuyến (mãi|mại)))';
+  return {
+    'a+b': [
+      'cộng {a} (với|và|cho) {b} [lại]',
+      '(cộng [thêm]|thêm) {b} (vào|cho) {a}',
+      `{a} ${increase} {b}`,
+      'tăng {a} (thêm|lên [thêm]) {b:percent}',
+      'tăng {a} thêm {b}',
+      'tăng {b:percent} (của|từ|trên|cho) {a}',
+      'tăng [thêm] {b}',
+    ],
+    'a−b': [
+      '(trừ|bớt|bỏ|lấy) [đi] {b} [ra] (từ|khỏi) {a}',
+      '(trừ|bớt) [đi] {b} (trong|ở|vào) {a}',
+      '(trừ|bớt|giảm) {a} (cho|đi|bớt) {b}',
+      `{a} ${decrease} {b}`,
+      `${decrease} {b:percent} (của|từ|trên|cho) {a}`,
+      `${decrease} {b}`,
+      '{a} (lớn|nhiều) hơn {b} [là] bao nhiêu',
+    ],
+    'a×b': [
+      'nhân {a} (với|cho|và) {b}',
+      'nhân {a} lên {b} lần',
+      '{a} (nhân|tăng gấp) [lên] {b} lần',
+    ],
+    'a÷b': [
+      'chia [đều] {a} (cho|với) {b} [người]',
+      'chia [đều] {a} (thành|làm|ra [làm|thành]) {b} [phần] [bằng nhau]',
+      '{a} chia [đều] (cho|thành|làm|ra) {b} (phần|người) [bằng nhau]',
+      '{a} gấp (mấy|bao nhiêu) lần {b}',
+    ],
+    a: [
+      // A final không is ignored only in a question that opens with có, because it is also 0.
+      `có (thể|biết) [(giúp|cho) ${SPEAKER} [biết]] [tính|làm|giải|tìm] [(giúp|giùm|hộ|cho) ${SPEAKER}] {a} không`,
+      'cộng [các số] {a:sum} lại [với nhau]',
+      '{a:sum} cộng (lại [với nhau]|với nhau)',
+      '{a:product} nhân [lại] với nhau',
+    ],
+    'a^b': 'nâng {a} lên (lũy|luỹ) thừa [bậc] {b}',
+    'a÷2': ['chia đôi {a}', '{a} (chia đôi|giảm [một] nửa)', 'chia đôi'],
+    'a÷b×100': '{a} (là|bằng|chiếm) (bao nhiêu|mấy) (phần trăm|%) [của] {b}',
+  };
+}
 
 export function createVietnameseTable(): WordTable {
+  const bracket = '[dấu] ngoặc [đơn|tròn]';
+  const answer = '(kết quả|đáp án|đáp số|giá trị|câu trả lời)';
+  const politeness = `(giúp|giùm|dùm|hộ|cho) [${SPEAKER}]|làm ơn|vui lòng|nhé|nha|nhá|ạ|với|đi|xem|nào|coi|thử|được không|cái`;
   return {
     decimalSeparator: 'comma',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    hasDistinctDiacritics: true,
+    numbers: createNumbers(),
+    operators: {
+      add: '[đem] cộng [thêm] [với|cho|vào]|thêm',
+      subtract: '[đem] trừ [đi|bớt] [cho|với]|bớt [đi]',
+      multiply: '[đem] nhân [với|cho|lên]|lần',
+      divide: '[đem] chia [đều] [cho|với]|trên',
+    },
+    openParentheses: `mở ${bracket}|${bracket} [mở]|trong ngoặc`,
+    closeParentheses: `đóng ${bracket}|${bracket} đóng`,
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors:
+      'rồi|và|sau đó|tiếp [theo|tục]|xong|cuối cùng|tất cả|lại|[lấy] kết quả [đó]|được bao nhiêu',
+    listJoiners: 'và|với',
+    articles: 'số|dương',
+    currencies: { '₫': 'đồng|đ|vnd', $: 'đô [la]', '€': 'euro' },
+    leadIns: [
+      politeness,
+      `${SPEAKER}|bạn|cậu|mày|ta|chúng ta|ơi|này|ê|ừm|à|ok|xin|chào|xin lỗi|máy tính|bây giờ|giờ|vậy|thế|thì|nhanh`,
+      'hãy|có thể|có|muốn|cần|nhờ|đố|hỏi|biết [không]|nói|bảo|trả lời|tính [toán|nhẩm|ra]|tìm [ra]|giải|làm|thực hiện',
+      `${answer} [của|cho]|phép (tính|toán|cộng|trừ|nhân|chia)|bài toán|câu hỏi|biểu thức|là|bao nhiêu [là]|đâu là|rằng`,
+      'nếu [như]|[sau] khi|còn [lại]|được|sẽ|lấy|đem',
+    ],
+    closings: [
+      politeness,
+      `là|bằng|ra|được|thành|thì|sẽ|có|còn [lại]|hết|tất cả|tổng cộng|khoảng|chính xác|${answer}`,
+      'bao nhiêu [tiền]|bao lăm|nhiêu|gì|[như] thế nào|ra sao',
+      // A bare mấy is left out, because mười mấy means "ten-odd".
+      '(là|bằng|ra|được|thành|còn [lại]) mấy',
+      'vậy|thế|ấy|đấy|đó|nhỉ|nhở|hử|hả|à|đây|ta|hở|bạn|ơi|cảm ơn|cám ơn|tính|[có] biết không',
+      '(là|bằng) (bao nhiêu|mấy|gì) không',
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 nhân 7', expression: '12×7' },
+      { category: 'basic', transcript: 'lấy 250 trừ đi 18', expression: '250−18' },
+      { category: 'basic', transcript: '3 triệu chia 12 bằng bao nhiêu', expression: '3000000÷12' },
+      { category: 'decimal', transcript: '19 phẩy 9 nhân 3 cộng 5', expression: '19.9×3+5' },
+      { category: 'percent', transcript: '15 phần trăm của 80', expression: '15%×80' },
+      { category: 'percent', transcript: '200 cộng 10 phần trăm', expression: '200+10%' },
+      { category: 'percent', transcript: '600 nghìn giảm 25 phần trăm', expression: '600000−25%' },
+      { category: 'power', transcript: '9 bình phương', expression: '9^2' },
+      { category: 'power', transcript: '2 mũ 16', expression: '2^16' },
+      { category: 'root', transcript: 'căn 169', expression: '√169' },
+      { category: 'root', transcript: 'căn bậc ba của 64', expression: '3√64' },
+      { category: 'fraction', transcript: 'hai phần ba của 90', expression: '2÷3×90' },
+      {
+        category: 'parentheses',
+        transcript: 'mở ngoặc 4 cộng 5 đóng ngoặc nhân 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'parentheses', transcript: '4 cộng 5 rồi chia cho 3', expression: '(4+5)÷3' },
+      { category: 'continuation', transcript: 'nhân 4', expression: '×4' },
+      { category: 'continuation', transcript: 'rồi chia cho 2', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'cộng',
+      'trừ',
+      'nhân',
+      'chia',
+      'chia cho',
+      'phẩy',
+      'âm',
+      'phần trăm',
+      'bình phương',
+      'lập phương',
+      'mũ',
+      'lũy thừa',
+      'căn bậc hai',
+      'căn bậc ba',
+      'mở ngoặc',
+      'đóng ngoặc',
+      'một nửa',
+      'gấp đôi',
+      'rưỡi',
+      'bằng bao nhiêu',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'âm {value}',
+      approximate: 'xấp xỉ {value}',
+      decimal: '{integer} phẩy {fraction}',
+      longNumber: 'một số có {count} chữ số, bắt đầu bằng {digits}',
     },
   };
 }
