@@ -38,6 +38,21 @@ test('typed keys give a live result', async () => {
   expect(await readText(preview.getButton(/^Result/))).toContain('335');
 });
 
+test('two overlapping taps type both keys', async () => {
+  const first = await preview.getCenter(preview.getButton('8'));
+  await preview.tapOverlapping(first, await preview.getCenter(preview.getButton('3')));
+  await preview.tapButton('Plus');
+  expect(await preview.getField().inputValue()).toBe('83+');
+});
+
+test('a double tap on the microphone keeps listening', async () => {
+  await preview.setSpeechScript({ type: 'transcript', alternatives: ['2 plus 3'] });
+  const { x, y } = await preview.getCenter(preview.getButton('Speak a calculation'));
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+  expect(await readText(preview.getButton(/^Result/))).toContain('5');
+});
+
 test('a hardware keyboard types into the field', async () => {
   await page.keyboard.type('12*(3+4)');
   expect(await preview.getField().inputValue()).toBe('12×(3+4)');

@@ -80,6 +80,16 @@ export async function setAppState(appState) {
   });
 }
 
+/** Activates `element` as the platform's screen reader does. */
+export function activateControl(element) {
+  const { onAccessibilityTap, accessibilityActions = [] } = element.props;
+  if (accessibilityActions.some(({ name }) => name === 'activate')) {
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  } else {
+    fireEvent(element, onAccessibilityTap ? 'accessibilityTap' : 'press');
+  }
+}
+
 export function getField() {
   return screen.getByLabelText('Expression');
 }
@@ -91,11 +101,11 @@ export function getFieldText() {
 /** Presses keypad keys by their symbols; "C" is Clear. */
 export function pressKeys(symbols) {
   for (const symbol of symbols)
-    fireEvent.press(screen.getByLabelText(KEY_LABELS[symbol] ?? symbol));
+    activateControl(screen.getByLabelText(KEY_LABELS[symbol] ?? symbol));
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  activateControl(screen.getByRole(role, { name }));
   await advanceTime();
 }
 

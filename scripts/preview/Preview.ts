@@ -33,6 +33,7 @@ const FRAME_MS = 16;
 export class Preview {
   private constructor(
     readonly page: Page,
+    readonly locale: string,
     readonly t: TFunction,
     private readonly session: CDPSession,
   ) {}
@@ -60,6 +61,7 @@ export class Preview {
     await page.goto(PREVIEW_URL);
     const preview = new Preview(
       page,
+      locale,
       createI18n(resolveInterfaceLocale([locale]).language).t,
       session,
     );
@@ -117,6 +119,25 @@ export class Preview {
 
   async liftFinger(): Promise<void> {
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Taps `second` with another finger before the finger on `first` is lifted. */
+  async tapOverlapping(first: Point, second: Point): Promise<void> {
+    const firstTouch = { ...first, id: 1 };
+    const secondTouch = { ...second, id: 2 };
+    await this.session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [firstTouch],
+    });
+    await this.session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [firstTouch, secondTouch],
+    });
+    await this.session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [firstTouch],
+    });
+    await this.liftFinger();
   }
 
   async swipeFrom(start: Point, distanceX: number): Promise<void> {

@@ -2,6 +2,7 @@ import type { Locator } from 'playwright-core';
 
 import type { Scenario } from '../../dev/scenarios';
 import type { SpeechScript } from '../../dev/scriptedSpeechService';
+import { getVoiceExamples } from '../../src/domain/voice';
 import type { Preview } from '../preview/Preview';
 
 type Step = (preview: Preview) => Promise<unknown>;
@@ -14,7 +15,11 @@ export interface ScreenState {
   readonly cleanUp?: Step;
 }
 
-const TRANSCRIPT = '74 point 5 times 4 plus 37';
+type TranscriptScript = Extract<SpeechScript, { type: 'transcript' }>;
+
+function getExampleTranscript({ locale }: Preview): string {
+  return getVoiceExamples(locale).find(({ category }) => category === 'decimal')?.transcript ?? '';
+}
 
 const tapButton =
   (getLabel: GetLabel): Step =>
@@ -58,7 +63,7 @@ const openMemory = [openSettings, tapButton((t) => t('memory.title'))];
 const addCell = [...openMemory, tapButton((t) => t('memory.add'))];
 const saveDialog = tapButton((t) => t('common.save'));
 const waitForCalculator: Step = (preview) => preview.getField().tap({ trial: true });
-const waitForListening: Step = (preview) => preview.getButton(preview.t('common.cancel')).waitFor();
+const finishSpeaking = tapButton((t) => t('voice.finish'));
 const liftFinger: Step = (preview) => preview.liftFinger();
 const dragRecord =
   (distanceX: number): Step =>
@@ -69,28 +74,18 @@ function defineState(scenario: Scenario, ...steps: Step[]): ScreenState {
   return { scenario, steps };
 }
 
-function defineVoiceState(transcript: string): ScreenState {
-  return defineState(
-    'everyday',
-    clearField,
-    speakScript({ type: 'transcript', alternatives: [transcript] }),
-    waitForListening,
-    waitForCalculator,
-  );
-}
-
-function defineListeningState(transcript: string, isOffline = false): ScreenState {
-  const script = {
-    type: 'transcript',
-    alternatives: [transcript],
-    isOffline,
-    waitsForStop: true,
-  } as const;
-  return defineState(
-    'empty',
-    speakScript(script),
-    ...(transcript ? [waitForText(transcript)] : []),
-  );
+/** Speaks an example in the voice language, and keeps listening. */
+function speakExample(options: Partial<TranscriptScript> = {}): Step {
+  return async (preview) => {
+    const transcript = getExampleTranscript(preview);
+    await speakScript({
+      type: 'transcript',
+      alternatives: [transcript],
+      waitsForStop: true,
+      ...options,
+    })(preview);
+    await preview.page.getByText(transcript).waitFor();
+  };
 }
 
 function defineErrorState(
@@ -142,8 +137,18 @@ export const SCREEN_STATES: Readonly<Record<string, ScreenState>> = {
     pasteText(`${'7^99999-7^99999+'.repeat(300)}1`),
     ({ page, t }) => page.getByText(t('errors.workLimitExceeded')).waitFor(),
   ),
-  'calculator-after-voice': defineVoiceState(TRANSCRIPT),
-  'calculator-not-understood': defineVoiceState('table for 4 tonight'),
+  'calculator-after-voice': defineState(
+    'everyday',
+    tapButton((t) => t('keys.equals')),
+    speakExample(),
+    finishSpeaking,
+    waitForCalculator,
+  ),
+  'calculator-not-understood': defineState(
+    'empty',
+    speakScript({ type: 'transcript', alternatives: ['table for 4 tonight'] }),
+    ({ page, t }) => page.getByText(t('errors.notUnderstood')).waitFor(),
+  ),
   'calculator-10-screens': defineState(
     'limits',
     tapLocator(({ page }) => page.getByRole('tab').nth(1)),
@@ -158,19 +163,16 @@ export const SCREEN_STATES: Readonly<Record<string, ScreenState>> = {
   ),
 
   'listening-starting': defineState('empty', speakScript({ type: 'pending' })),
-  'listening-silent': defineListeningState(''),
-  'listening-partial': defineListeningState('74 point 5 times 4 plus'),
-  'listening-offline': defineListeningState('200 plus 10 percent', true),
+  'listening-silent': defineState(
+    'empty',
+    speakScript({ type: 'transcript', alternatives: [''], waitsForStop: true }),
+  ),
+  'listening-partial': defineState('empty', speakExample()),
+  'listening-offline': defineState('empty', speakExample({ isOffline: true })),
   'listening-finishing': defineState(
     'empty',
-    speakScript({
-      type: 'transcript',
-      alternatives: [TRANSCRIPT],
-      waitsForStop: true,
-      finishDelayMs: 60_000,
-    }),
-    waitForText(TRANSCRIPT),
-    tapButton((t) => t('voice.finish')),
+    speakExample({ finishDelayMs: 60_000 }),
+    finishSpeaking,
   ),
   'voice-examples': defineState(
     'empty',
@@ -232,7 +234,7 @@ export const SCREEN_STATES: Readonly<Record<string, ScreenState>> = {
 
   settings: defineState('everyday', openSettings),
   'settings-privacy': defineState('everyday', openSettings, ({ page }) =>
-    page.getByText(/Sayquals \d/).scrollIntoViewIfNeeded(),
+    page.getByText(/\d\.\d\.\d/).scrollIntoViewIfNeeded(),
   ),
   'settings-language': defineState(
     'everyday',

@@ -21,13 +21,9 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   content: { gap: SPACING.lg, padding: SPACING.xxl, paddingBottom: SPACING.sm },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.md,
-    padding: SPACING.xxl,
-    paddingTop: SPACING.md,
-  },
+  // The row has no padding of its own, which Yoga would leave out of the percentage below.
+  footer: { padding: SPACING.xxl, paddingTop: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   // Equal widths while both labels fit; a longer label wraps the buttons into a column.
   button: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
 }));

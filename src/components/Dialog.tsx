@@ -7,6 +7,7 @@ import { useRouteActions } from '../hooks/useRouteActions';
 import { Button } from './Button';
 import { useStyles } from './Dialog.styles';
 import { Notice, type NoticeProps } from './Notice';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 
 interface DialogProps extends NoticeProps {
@@ -37,36 +38,35 @@ export function Dialog({
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      aria-modal
-      onAccessibilityEscape={cancelDialog}
-      style={styles.container}
-    >
-      <Scrim onPress={children ? undefined : cancelDialog} />
-      <SafeAreaView style={styles.safeArea}>
-        <View role="dialog" style={styles.card}>
-          <ScrollView
-            ref={scrollRef}
-            onLayout={revealInput}
-            onContentSizeChange={revealInput}
-            keyboardShouldPersistTaps="always"
-            contentContainerStyle={styles.content}
-          >
-            <Notice {...noticeProps} />
-            {children}
-          </ScrollView>
-          <View style={styles.buttons}>
-            <Button label={t('common.cancel')} onPress={cancelDialog} style={styles.button} />
-            <Button
-              label={confirmLabel}
-              variant={noticeProps.isDanger ? 'destructive' : 'primary'}
-              onPress={guardHandler(onConfirm)}
-              style={styles.button}
-            />
+    <Overlay onEscape={cancelDialog}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Scrim onPress={children ? undefined : cancelDialog} />
+        <SafeAreaView style={styles.safeArea}>
+          <View role="dialog" style={styles.card}>
+            <ScrollView
+              ref={scrollRef}
+              onLayout={revealInput}
+              onContentSizeChange={revealInput}
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={styles.content}
+            >
+              <Notice {...noticeProps} />
+              {children}
+            </ScrollView>
+            <View style={styles.footer}>
+              <View style={styles.buttons}>
+                <Button label={t('common.cancel')} onPress={cancelDialog} style={styles.button} />
+                <Button
+                  label={confirmLabel}
+                  variant={noticeProps.isDanger ? 'destructive' : 'primary'}
+                  onPress={guardHandler(onConfirm)}
+                  style={styles.button}
+                />
+              </View>
+            </View>
           </View>
-        </View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }

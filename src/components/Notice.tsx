@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '../constants/icons';
 import { RADIUS, SPACING } from '../constants/spacing';
 import { applyOpacity } from '../constants/themes';
+import { MAX_HEADING_FONT_SCALE } from '../constants/typography';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { Icon } from './Icon';
@@ -31,7 +32,7 @@ export function Notice({ icon, title, message, isDanger = false }: NoticeProps):
       <Text
         role="heading"
         variant={isCompact ? 'title' : 'dialogTitle'}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         isCentered
       >
         {title}

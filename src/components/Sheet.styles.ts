@@ -5,7 +5,6 @@ import { applyOpacity } from '../constants/themes';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1 },
   background: {
     ...StyleSheet.absoluteFill,
     borderTopLeftRadius: RADIUS.panel,

@@ -1,13 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '../constants/motion';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/spacing';
 import { useRouteActions } from '../hooks/useRouteActions';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { useStyles } from './Sheet.styles';
+import { Touchable } from './Touchable';
 
 const ANIMATION_CONFIG = { duration: DURATION_MS.slow };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -16,12 +19,11 @@ function SheetFrame({
   isFullHeight,
   children,
 }: PropsWithChildren<{ readonly isFullHeight: boolean }>): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { closeRoute } = useRouteActions();
   return (
-    <View aria-modal onAccessibilityEscape={closeRoute} style={styles.container}>
+    <Overlay onEscape={closeRoute}>
       <Scrim onPress={closeRoute} />
       <BottomSheet
         // By default the sheet is one accessibility element, which hides its content on iOS.
@@ -40,7 +42,7 @@ function SheetFrame({
       >
         {children}
       </BottomSheet>
-    </View>
+    </Overlay>
   );
 }
 
@@ -50,11 +52,13 @@ function SheetBackground(): ReactNode {
 }
 
 function SheetHandle(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { closeRoute } = useRouteActions();
   return (
-    <View style={styles.handle}>
+    <Touchable aria-label={t('common.close')} onPress={closeRoute} style={styles.handle}>
       <View style={styles.handleIndicator} />
-    </View>
+    </Touchable>
   );
 }
 

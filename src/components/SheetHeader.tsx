@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/spacing';
+import { MAX_HEADING_FONT_SCALE } from '../constants/typography';
 import { useRouteActions } from '../hooks/useRouteActions';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -18,7 +19,7 @@ export function SheetHeader({ title, subtitle }: SheetHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && (

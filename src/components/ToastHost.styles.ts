@@ -27,7 +27,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   undoButton: {
     minHeight: TOUCH_TARGET_SIZE,
-    maxWidth: '50%',
+    maxWidth: '45%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     marginHorizontal: -SPACING.md,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '../constants/motion';
 import { SPACING, TOOLBAR_HEIGHT } from '../constants/spacing';
+import { MAX_HEADING_FONT_SCALE } from '../constants/typography';
 import { useToastActions, useVisibleToast } from '../contexts/ToastContext';
 import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { Icon } from './Icon';
@@ -35,7 +36,12 @@ export function ToastHost(): ReactNode {
     >
       <View role="alert" style={[styles.toast, onUndo ? styles.undoToast : styles.passiveToast]}>
         <Icon name={icon} size={20} color="onToast" />
-        <Text variant="secondaryLabel" color="onToast" style={styles.message}>
+        <Text
+          variant="secondaryLabel"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          color="onToast"
+          style={styles.message}
+        >
           {message}
         </Text>
         {onUndo && (
@@ -46,7 +52,11 @@ export function ToastHost(): ReactNode {
               onUndo();
             }}
           >
-            <Text variant="secondaryLabel" color="toastAction">
+            <Text
+              variant="secondaryLabel"
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+              color="toastAction"
+            >
               {t('common.undo')}
             </Text>
           </Touchable>

@@ -8,8 +8,12 @@ export const FONT_FAMILY = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For text that is large already, or that floats over other content. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
 /** For text in controls of fixed height, such as keys and tabs. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+/** For the same controls on a small phone, and for narrow ones. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 export const TEXT_VARIANTS = {
   key: { fontFamily: FONT_FAMILY.medium, fontSize: 28, lineHeight: 34 },

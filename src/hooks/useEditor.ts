@@ -8,7 +8,6 @@ import type { Evaluation } from '../domain/arithmetic';
 import {
   getEvaluation,
   getSourceExpression,
-  hasUnsavedText,
   MAX_EXPRESSION_LENGTH,
   type DecimalValue,
   type EditorState,
@@ -54,6 +53,11 @@ export function useEditor(): Editor {
       if (result.expression !== screen.expression) withdrawUndo();
       storeEditorState(screen.id, result);
       return true;
+    }
+
+    function hasUnsavedText(screen: EditScreen): boolean {
+      const latestRecord = history.getState().find(({ screenId }) => screenId === screen.id);
+      return screen.expression !== '' && latestRecord?.expression !== getSourceExpression(screen);
     }
 
     function replaceText(result: EditResult, undoMessage: string): void {

@@ -76,7 +76,10 @@ test('plural forms are right on an engine without Intl.PluralRules', () => {
   delete Intl.PluralRules;
   let text;
   jest.isolateModules(() => {
-    text = require('.').createI18n('ru').t('calculator.digitCount', { count: 22, number: 22 });
+    text = jest
+      .requireActual('.')
+      .createI18n('ru')
+      .t('calculator.digitCount', { count: 22, number: 22 });
   });
   Intl.PluralRules = PluralRules;
   expect(text).toBe('22 цифры');

@@ -20,6 +20,8 @@ const SHARED_OPTIONS: StackNavigationOptions = {
 
 export const SCREEN_OPTIONS: StackNavigationOptions = {
   ...SHARED_OPTIONS,
+  // On iOS a detached calculator cannot take focus back, and would lose its caret.
+  detachPreviousScreen: false,
   // iOS swipe-back starts only in the screen margin, clear of the swipeable history rows.
   gestureResponseDistance: SPACING.lg,
 };

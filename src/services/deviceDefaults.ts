@@ -13,11 +13,12 @@ export function getDeviceVoiceLocale(languageCode: string): string {
 
 export function getDeviceDefaults(): DeviceDefaults {
   const locales = getLocales();
-  const supportedLocale = locales.find((locale) =>
-    VOICE_LANGUAGES.some((language) => language.code === locale.languageCode),
-  );
+  // `languageCode` can be an obsolete code on Android ("in" for Indonesian); the tag never is.
+  const languageCode = locales
+    .map(({ languageTag }) => languageTag.split('-')[0])
+    .find((deviceCode) => VOICE_LANGUAGES.some(({ code }) => code === deviceCode));
   return {
-    voiceLanguage: getDeviceVoiceLocale(supportedLocale?.languageCode ?? 'en'),
+    voiceLanguage: getDeviceVoiceLocale(languageCode ?? 'en'),
     decimalSeparator: locales[0].decimalSeparator === ',' ? 'comma' : 'dot',
   };
 }

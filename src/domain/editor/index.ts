@@ -17,9 +17,4 @@ export { normalizePastedText } from './normalizePastedText';
 export { estimateTextWidth, wrapNumberText } from './numberLines';
 export { insertDecimal, insertOperand, insertSavedResult } from './operandEdits';
 export { insertTranscript } from './transcriptEdits';
-export {
-  commitResult,
-  getSourceExpression,
-  hasUnsavedText,
-  type DecimalValue,
-} from './untouchedResult';
+export { commitResult, getSourceExpression, type DecimalValue } from './untouchedResult';

@@ -16,6 +16,7 @@ describe('insertKey', () => {
     ['accepts a sign in an empty field', '|', '−', '−|'],
     ['ignores an operator without a left operand', '(|', '×', '(|'],
     ['accepts a square root after an operator', '2×|', '√', '2×√|'],
+    ['ignores a second percent sign', '10%|', '%', '10%|'],
     ['accepts an operator after a percent sign', '10%|', '+', '10%+|'],
   ])('%s', (_title, before, key, expected) => {
     expect(printState(typeKeys(parseState(before), key))).toBe(expected);

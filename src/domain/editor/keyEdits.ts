@@ -19,7 +19,7 @@ export type SymbolKey = (typeof SYMBOL_KEYS)[number];
 function getInsertionPoint(state: EditorState, key: SymbolKey): TextAroundSelection {
   if (!hasUntouchedResult(state)) return splitAtSelection(state);
   const startsNewExpression = /[\d.(]/.test(key);
-  return { before: startsNewExpression ? '' : getResultOperand(state, key), after: '' };
+  return { before: startsNewExpression ? '' : getResultOperand(state), after: '' };
 }
 
 function appendDecimalPoint({ before, after }: TextAroundSelection): string | null {
@@ -50,8 +50,9 @@ function appendKey(text: TextAroundSelection, key: SymbolKey): string | null {
     case '×':
     case '÷':
     case '^':
-    case '%':
       return appendOperator(text.before, key);
+    case '%':
+      return text.before.endsWith('%') ? null : appendOperator(text.before, key);
     default:
       return text.before + key;
   }

@@ -8,6 +8,7 @@ import {
   splitAtSelection,
   startsWithOperand,
   type EditResult,
+  type TextAroundSelection,
 } from './editText';
 import { hasUntouchedResult } from './untouchedResult';
 
@@ -15,20 +16,27 @@ const NEGATIVE_NUMBER_PATTERN = /^−[\d.]+$/;
 // Parentheses would change the meaning of a percentage: 200+10% is 220, and 200+(10%) is 200.1.
 const PERCENTAGE_PATTERN = /^[\d.]+%$/;
 
+/** Makes `expression` bind as one operand. */
+export function groupOperand(expression: string): string {
+  return PERCENTAGE_PATTERN.test(expression) ? expression : parenthesizeExpression(expression);
+}
+
+/** Puts `operand` between the two texts, with "×" wherever it would touch another operand. */
+export function joinOperand({ before, after }: TextAroundSelection, operand: string): EditorState {
+  const leadingOperator = endsWithOperand(before) ? '×' : '';
+  const trailingOperator = startsWithOperand(after) ? '×' : '';
+  return joinAtCursor(before + leadingOperator + operand, trailingOperator + after);
+}
+
 /** Inserts a complete `expression` as one operand, without merging it with adjacent digits. */
 export function insertOperand(state: EditorState, expression: string): EditResult {
   const { before, after } = hasUntouchedResult(state)
     ? { before: '', after: '' }
     : splitAtSelection(state);
   const isAlone = before === '' && after === '';
-  const needsParentheses = isAlone
-    ? NEGATIVE_NUMBER_PATTERN.test(expression)
-    : !PERCENTAGE_PATTERN.test(expression);
-  const operand = needsParentheses ? parenthesizeExpression(expression) : expression;
-  const leadingOperator = endsWithOperand(before) ? '×' : '';
-  const trailingOperator = startsWithOperand(after) ? '×' : '';
+  const staysBare = isAlone && !NEGATIVE_NUMBER_PATTERN.test(expression);
   return enforceLengthLimit(
-    joinAtCursor(before + leadingOperator + operand, trailingOperator + after),
+    joinOperand({ before, after }, staysBare ? expression : groupOperand(expression)),
   );
 }
 

@@ -12,7 +12,11 @@ test.each([
   ['is inserted after an opening parenthesis', '5×(|)', '1+2', '5×(1+2|)'],
   ['does not merge with the digits after the cursor', '5+|7', '12', '5+12|×7'],
   ['replaces a dangling operator with its own', '5+|', '×4', '5×4|'],
-  ['is a negative operand after another operator', '5×|', '−3', '5×−3|'],
+  ['is a negative operand after another operator', '5×|', '−3', '5×(−3)|'],
+  ['stays one operand after a division sign', '100÷|', '1÷2', '100÷(1÷2)|'],
+  ['stays one operand after a minus', '10−|', '4+6', '10−(4+6)|'],
+  ['stays one operand when it is negative', '8^|', '−1÷3', '8^(−1÷3)|'],
+  ['stays a percentage of the running total', '200−|', '10%', '200−10%|'],
   ['does not repeat a typed minus', '5−|', '−3', '5−3|'],
   ['continues inside an unclosed parenthesis', '2×(3|', '+4', '2×(3+4|'],
 ])('a transcript %s', (_title, before, expression, expected) => {

@@ -7,9 +7,10 @@ import {
   parenthesizeExpression,
   removeTrailingOperators,
   splitAtSelection,
-  startsWithOperand,
   type EditResult,
+  type TextAroundSelection,
 } from './editText';
+import { groupOperand, joinOperand } from './operandEdits';
 import { getResultOperand } from './untouchedResult';
 
 export interface TranscriptEdit {
@@ -21,9 +22,15 @@ export interface TranscriptEdit {
 const LEADING_OPERATOR_PATTERN = /^[+−×÷^]/;
 
 function getWholeFieldOperand(state: EditorState, operator: string): string {
-  if (state.resultSource !== null) return getResultOperand(state, operator);
+  if (state.resultSource !== null) return getResultOperand(state);
   const hasLowestPrecedence = operator === '+' || operator === '−';
   return hasLowestPrecedence ? state.expression : parenthesizeExpression(state.expression);
+}
+
+/** After "+" or "(" the expression keeps its value without parentheses of its own. */
+function insertSpokenOperand(text: TextAroundSelection, expression: string): EditorState {
+  const staysBare = /(^|[+(])$/.test(text.before);
+  return joinOperand(text, staysBare ? expression : groupOperand(expression));
 }
 
 /** Returns null when `continuation` has no left operand and cannot stand without one. */
@@ -34,13 +41,12 @@ function appendContinuation(state: EditorState, continuation: string): EditorSta
   }
   const { before, after } = splitAtSelection(state);
   const leftOperand = removeTrailingOperators(before);
-  // "minus 3" after a typed minus repeats that operator; after any other operator it is a sign.
-  const isSign = operator === '−' && !before.endsWith('−');
-  if (isSign) return joinAtCursor(before + continuation, after);
-  if (endsWithOperand(leftOperand)) return joinAtCursor(leftOperand + continuation, after);
-  return isCompleteExpression(continuation)
-    ? joinAtCursor(leftOperand + continuation, after)
-    : null;
+  // "minus 3" is a negative operand after any operator but a typed minus, which it repeats.
+  const isSign = operator === '−' && /[+×÷^√]$/.test(before);
+  if (endsWithOperand(leftOperand) && !isSign)
+    return joinAtCursor(leftOperand + continuation, after);
+  if (!isCompleteExpression(continuation)) return null;
+  return insertSpokenOperand({ before: isSign ? before : leftOperand, after }, continuation);
 }
 
 function insertUnrecognizedTranscript(state: EditorState, transcript: string): TranscriptEdit {
@@ -73,6 +79,5 @@ export function insertTranscript(
   const { before, after } = splitAtSelection(state);
   const expectsOperand = before !== '' && !endsWithOperand(before);
   if (!expectsOperand) return createEdit(joinAtCursor(expression, ''), true);
-  const trailingOperator = startsWithOperand(after) ? '×' : '';
-  return createEdit(joinAtCursor(before + expression, trailingOperator + after), false);
+  return createEdit(insertSpokenOperand({ before, after }, expression), false);
 }

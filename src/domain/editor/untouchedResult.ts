@@ -11,11 +11,6 @@ export function hasUntouchedResult(state: EditorState): boolean {
   return state.resultSource !== null && state.cursorIndex === state.expression.length;
 }
 
-/** Whether discarding the field would lose text that the history does not hold. */
-export function hasUnsavedText(state: EditorState): boolean {
-  return state.expression !== '' && state.resultSource === null && state.transcript === null;
-}
-
 /** The expression that gives the field's exact value: a result's source, or else its text. */
 export function getSourceExpression(state: EditorState): string {
   return state.resultSource ?? state.expression;
@@ -32,9 +27,9 @@ export function commitResult(state: EditorState, value: DecimalValue): EditorSta
   };
 }
 
-/** The untouched result as a left operand that keeps its exact value before `operator`. */
-export function getResultOperand(state: EditorState, operator: string): string {
-  if (state.lastResult === null) return parenthesizeExpression(getSourceExpression(state));
-  const bindsTighterThanSign = operator === '^' || operator === '√';
-  return bindsTighterThanSign ? parenthesizeExpression(state.expression) : state.expression;
+/** The untouched result as a left operand that keeps its exact value before any operator. */
+export function getResultOperand(state: EditorState): string {
+  return parenthesizeExpression(
+    state.lastResult === null ? getSourceExpression(state) : state.expression,
+  );
 }

@@ -126,3 +126,10 @@ test('cancelling "Clear all" keeps the records', async () => {
   await pressControl('Cancel');
   expect(listRecordNames()).toEqual(['1+1 equals 2']);
 });
+
+test('Undo does not follow the user back to the keypad', async () => {
+  await renderHistory('1+1=');
+  await performAction(getRecord('1+1 equals 2'), 'delete');
+  await pressControl('Back');
+  expect(screen.queryByText('Undo')).toBeNull();
+});

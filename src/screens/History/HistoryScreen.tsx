@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/spacing';
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/typography';
+import { useToastActions } from '../../contexts/ToastContext';
 import { groupHistoryByDay, searchHistory } from '../../domain/history';
 import { useHistoryRecords } from '../../hooks/useStoredState';
 import { RecordRow } from './RecordRow';
@@ -75,6 +76,10 @@ export function HistoryScreen(): ReactNode {
   const recordCount = useHistoryRecords().length;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const { withdrawUndo } = useToastActions();
+
+  // The Undo toast would cover the bottom row of the keypad.
+  useEffect(() => navigation.addListener('beforeRemove', withdrawUndo), [navigation, withdrawUndo]);
 
   return (
     <Screen>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { NUMERAL_STYLE } from '../../constants/typography';
+import { MAX_HEADING_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import { countDigits, formatExpression, formatResult, truncateText } from '../../domain/editor';
 import type { HistoryRecord } from '../../domain/history';
 import { useResultText } from '../../hooks/useResultText';
@@ -31,7 +31,7 @@ export function RecordValues({ record, maxLineCount }: RecordValuesProps): React
       <Text
         variant="value"
         numberOfLines={maxLineCount}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={styles.numerals}
       >
         {formatResult(

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import {
+  activateControl,
   advanceTime,
   getFieldText,
   getResultText,
@@ -94,8 +95,8 @@ test('a double tap on the microphone enters the transcript once', async () => {
   pressKeys('2');
   speech.setNextScript({ type: 'transcript', alternatives: ['times 3'] });
   const microphone = screen.getByLabelText('Speak a calculation');
-  fireEvent.press(microphone);
-  fireEvent.press(microphone);
+  activateControl(microphone);
+  activateControl(microphone);
   await advanceTime();
   expect(getFieldText()).toBe('2×3');
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SelectableCard } from '../../components/SelectableCard';
 import { Text } from '../../components/Text';
-import { NUMERAL_STYLE } from '../../constants/typography';
+import { MAX_HEADING_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import { useStores } from '../../contexts/StoresContext';
 import { countDigits } from '../../domain/editor';
 import type { MemoryCell } from '../../domain/memory';
@@ -46,7 +46,7 @@ export function CellCard({ cell, onActivated, actions }: CellCardProps): ReactNo
       <Text
         variant={isLong ? 'label' : 'value'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
         style={styles.value}
       >
         {formatCellValue(cell)}

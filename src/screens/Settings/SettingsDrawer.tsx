@@ -51,6 +51,7 @@ export function SettingsDrawer({
   function createDragGesture(startProgress: 0 | 1): PanGesture {
     return Gesture.Pan()
       .activeOffsetX((startProgress === 0 ? openingSign : -openingSign) * ACTIVATION_DISTANCE)
+      .maxPointers(1)
       .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .onStart(() => scheduleOnRN(setIsPanelMounted, true))
       .onUpdate(({ translationX }) =>

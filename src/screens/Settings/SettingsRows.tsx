@@ -7,6 +7,7 @@ import { ActionRow, type ActionRowProps } from '../../components/ActionRow';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { DURATION_MS } from '../../constants/motion';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useInterfaceLocale } from '../../contexts/LocaleContext';
 import { formatExpression } from '../../domain/editor';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -82,7 +83,7 @@ export function SeparatorRow(): ReactNode {
             <Text
               variant="secondaryLabel"
               color={separator === selectedSeparator ? 'onAccent' : 'text'}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {formatExpression('1.5', separator)}
             </Text>

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { THEMES, type Theme } from '../../constants/themes';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { THEME_NAMES } from '../../domain/settings';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -63,7 +64,7 @@ export function ThemePicker(): ReactNode {
             <Text
               variant="caption"
               color={isSelected ? 'accentText' : 'secondaryText'}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               isCentered
             >
               {t(`settings.themes.${name}`)}

@@ -50,3 +50,9 @@ test('the recognizer choice is offered on Android only', async () => {
   await renderVoiceError('unavailable');
   expect(screen.queryByText('Choose speech recognizer') !== null).toBe(Platform.OS === 'android');
 });
+
+test('a screen reader can close the sheet', async () => {
+  await renderVoiceError('permission');
+  await pressControl('Close');
+  expect(screen.queryByText('Microphone is off')).toBeNull();
+});

@@ -1,14 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  Text,
-  TextInput,
-  View,
-  type TextInputSelectionChangeEvent,
-} from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { applyOpacity } from '../../../constants/themes';
@@ -19,6 +12,7 @@ import { useElementSize } from '../../../hooks/useElementSize';
 import { useSetting } from '../../../hooks/useStoredState';
 import type { CalculatorCommands } from '../useCalculatorCommands';
 import { getLineHeight, layoutField } from './numeralLayout';
+import { useFieldEvents } from './useFieldEvents';
 import type { FieldMotion } from './useFieldMotion';
 
 interface ExpressionFieldProps {
@@ -28,8 +22,6 @@ interface ExpressionFieldProps {
   readonly fieldMotion: FieldMotion;
 }
 
-/** The native field echoes a programmatic edit with selection events for about this long. */
-const SELECTION_ECHO_MS = 200;
 /** Android draws a fully transparent text colour as its default colour. */
 const HIDDEN_TEXT_OPACITY = 1 / 255;
 /** iOS draws the caret in `selectionColor`, and lightens it for the highlight itself. */
@@ -46,18 +38,14 @@ export function ExpressionField({
   const { colors } = useTheme();
   const isRouteFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
-  const lastEditTime = useRef(0);
   const [area, handleLayout] = useElementSize({ width, height: Infinity });
   const { text, selection } = getFieldContent(screen, useSetting('decimalSeparator'));
+  const fieldEvents = useFieldEvents({ text, selection }, commands);
 
   const { offsetX, offsetY } = fieldMotion;
   const motionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
   }));
-
-  useLayoutEffect(() => {
-    lastEditTime.current = Date.now();
-  }, [text]);
 
   // The caret shows only while the field has focus. Under another route it gives focus up, since a
   // scroll view there would spend its first tap on dismissing a keyboard that is not open.
@@ -65,11 +53,6 @@ export function ExpressionField({
     if (isRouteFocused) inputRef.current?.focus();
     else inputRef.current?.blur();
   }, [isRouteFocused, text]);
-
-  function handleSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent): void {
-    if (Date.now() - lastEditTime.current < SELECTION_ECHO_MS) return;
-    commands.changeSelection(nativeEvent.selection.start, nativeEvent.selection.end);
-  }
 
   const isUnrecognized = screen.unrecognizedTranscript !== null;
   const { fontSize, lineCount } = layoutField(text, { width, height: area.height });
@@ -102,8 +85,7 @@ export function ExpressionField({
           aria-label={t('calculator.expression')}
           value={text}
           selection={selection}
-          onChangeText={commands.changeFieldText}
-          onSelectionChange={handleSelectionChange}
+          {...fieldEvents}
           multiline
           inputMode="none"
           showSoftInputOnFocus={false}

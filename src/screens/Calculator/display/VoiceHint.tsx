@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/spacing';
-import { MAX_CONTROL_FONT_SCALE } from '../../../constants/typography';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE } from '../../../constants/typography';
 import { useInterfaceLocale } from '../../../contexts/LocaleContext';
 import { useVisibleToast } from '../../../contexts/ToastContext';
 import { getVoiceExamples } from '../../../domain/voice';
@@ -24,7 +24,7 @@ export function VoiceHint(): ReactNode {
   const isCoveredByToast = useVisibleToast().toast?.placement === 'top';
   const textProps = {
     numberOfLines: isCompact ? 1 : 2,
-    maxFontSizeMultiplier: isCompact ? 1.15 : MAX_CONTROL_FONT_SCALE,
+    maxFontSizeMultiplier: isCompact ? MAX_COMPACT_FONT_SCALE : MAX_CONTROL_FONT_SCALE,
   };
   return (
     <Touchable

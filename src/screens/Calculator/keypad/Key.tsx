@@ -1,18 +1,23 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { AccentGradient } from '../../../components/AccentGradient';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { IconName } from '../../../constants/icons';
-import { DURATION_MS } from '../../../constants/motion';
 import { RADIUS } from '../../../constants/spacing';
 import type { ThemeColors } from '../../../constants/themes';
-import { MAX_CONTROL_FONT_SCALE, type TextVariant } from '../../../constants/typography';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_CONTROL_FONT_SCALE,
+  type TextVariant,
+} from '../../../constants/typography';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { useStyles } from './Key.styles';
+import { useKeyGesture } from './useKeyGesture';
 
 export type KeyVariant =
   'digit' | 'operator' | 'clear' | 'function' | 'memory' | 'equals' | 'microphone';
@@ -27,8 +32,7 @@ interface KeyProps {
   readonly repeatsWhenHeld?: boolean;
 }
 
-const REPEAT_DELAY_MS = 400;
-const REPEAT_INTERVAL_MS = 70;
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 const KEY_FACES: Readonly<
   Record<KeyVariant, { color: keyof ThemeColors; textVariant: TextVariant; iconSize: number }>
@@ -53,60 +57,56 @@ export function Key({
   const styles = useStyles();
   const playHaptic = useHaptics();
   const isCompact = useIsCompactWindow();
-  const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - 0.3 * pressProgress.get(),
     transform: [{ scale: 1 - 0.06 * pressProgress.get() }],
   }));
 
-  useEffect(() => () => clearInterval(repeatTimer.current), []);
-
   function pressKey(): void {
     playHaptic('key');
     onPress();
   }
 
-  function startRepeating(): void {
-    pressKey();
-    repeatTimer.current = setInterval(onPress, REPEAT_INTERVAL_MS);
-  }
-
-  function releaseKey(): void {
-    clearInterval(repeatTimer.current);
-    pressProgress.set(withTiming(0, { duration: DURATION_MS.fast }));
-  }
-
+  const gesture = useKeyGesture({
+    testId: label,
+    pressProgress,
+    onPress: pressKey,
+    onRepeat: repeatsWhenHeld ? onPress : undefined,
+  });
   const { color, textVariant, iconSize } = KEY_FACES[variant];
   const keyRadius = isCompact || variant === 'function' ? RADIUS.card : RADIUS.key;
   const borderRadius = variant === 'microphone' ? RADIUS.pill : keyRadius;
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={pressKey}
-      onPressIn={() => pressProgress.set(1)}
-      onPressOut={releaseKey}
-      onLongPress={repeatsWhenHeld ? startRepeating : undefined}
-      delayLongPress={REPEAT_DELAY_MS}
-      style={[styles.target, isCompact && styles.compactTarget]}
-    >
-      <Animated.View style={[styles.face, styles[variant], { borderRadius }, pressStyle]}>
-        {color === 'onAccent' && <AccentGradient borderRadius={borderRadius} />}
-        {icon ? (
-          <Icon name={icon} size={iconSize} color={color} />
-        ) : (
-          <Text
-            variant={textVariant}
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={isCompact ? 1.15 : MAX_CONTROL_FONT_SCALE}
-            style={styles.symbol}
-          >
-            {symbol}
-          </Text>
-        )}
-      </Animated.View>
-    </Pressable>
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        role="button"
+        aria-label={label}
+        // VoiceOver activates a view through the tap event, and TalkBack through the action.
+        onAccessibilityTap={pressKey}
+        accessibilityActions={Platform.OS === 'android' ? ACTIVATE_ACTIONS : undefined}
+        onAccessibilityAction={pressKey}
+        style={[styles.target, isCompact && styles.compactTarget]}
+      >
+        <Animated.View style={[styles.face, styles[variant], { borderRadius }, pressStyle]}>
+          {color === 'onAccent' && <AccentGradient borderRadius={borderRadius} />}
+          {icon ? (
+            <Icon name={icon} size={iconSize} color={color} />
+          ) : (
+            <Text
+              variant={textVariant}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_CONTROL_FONT_SCALE}
+              style={styles.symbol}
+            >
+              {symbol}
+            </Text>
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

@@ -43,7 +43,7 @@ export const Keypad = memo(function Keypad({
     );
   }
 
-  const functionRowStyle = [styles.row, isCompact ? styles.compactFunctionRow : styles.functionRow];
+  const functionRowStyle = isCompact ? styles.compactFunctionRow : styles.functionRow;
   return (
     <View style={[styles.keypad, isCompact && styles.compactKeypad]}>
       <View style={functionRowStyle}>
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -COMPACT_KEY_PADDING,
   },
   row: { flex: 1, flexDirection: 'row' },
-  functionRow: { flex: 0.76, minHeight: TOUCH_TARGET_SIZE },
-  compactFunctionRow: { flex: 0.8, minHeight: COMPACT_FUNCTION_ROW_HEIGHT },
+  // Fixed heights: Yoga would add a flex share on top of a minimum height.
+  functionRow: { height: 54, flexDirection: 'row' },
+  compactFunctionRow: { height: COMPACT_FUNCTION_ROW_HEIGHT, flexDirection: 'row' },
 });

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { IconButton } from '../../../components/IconButton';
+import { TOUCH_TARGET_SIZE } from '../../../constants/spacing';
 import { useInterfaceLocale } from '../../../contexts/LocaleContext';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { EdgeFade } from './EdgeFade';
@@ -94,6 +95,6 @@ export function TabStrip(): ReactNode {
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   // Scroll offsets differ between platforms in a right-to-left view, so the row is reversed instead.
-  viewport: { flexShrink: 1, direction: 'ltr' },
+  viewport: { height: TOUCH_TARGET_SIZE, flexShrink: 1, direction: 'ltr' },
   reversedTabs: { flexDirection: 'row-reverse' },
 });

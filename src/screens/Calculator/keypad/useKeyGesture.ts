@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DURATION_MS } from '../../../constants/motion';
+
+interface KeyGestureOptions {
+  readonly testId: string;
+  /** Set to 1 while a finger is on the key. */
+  readonly pressProgress: SharedValue<number>;
+  readonly onPress: () => void;
+  /** Called repeatedly while the key is held; without it, a held key acts on release. */
+  readonly onRepeat?: () => void;
+}
+
+const MAX_PRESS_DURATION_MS = 10_000;
+const REPEAT_DELAY_MS = 400;
+const REPEAT_INTERVAL_MS = 70;
+
+/**
+ * Each key has its own native gesture. React Native's responder serves one finger at a time, so it
+ * would drop a key that goes down before the previous one is released. The key also dips on the UI
+ * thread, even while JavaScript is busy.
+ */
+export function useKeyGesture({
+  testId,
+  pressProgress,
+  onPress,
+  onRepeat,
+}: KeyGestureOptions): ComposedGesture {
+  const [isHeld, setIsHeld] = useState(false);
+
+  useEffect(() => {
+    if (!isHeld || onRepeat === undefined) return;
+    const timer = setInterval(onRepeat, REPEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isHeld, onRepeat]);
+
+  function startRepeating(): void {
+    onPress();
+    setIsHeld(true);
+  }
+
+  const tapGesture = Gesture.Tap()
+    .withTestId(`${testId}-tap`)
+    .maxDuration(MAX_PRESS_DURATION_MS)
+    .onBegin(() => pressProgress.set(1))
+    .onStart(() => scheduleOnRN(onPress))
+    .onFinalize(() => pressProgress.set(withTiming(0, { duration: DURATION_MS.fast })));
+  if (onRepeat === undefined) return Gesture.Race(tapGesture);
+
+  const holdGesture = Gesture.LongPress()
+    .withTestId(`${testId}-hold`)
+    .minDuration(REPEAT_DELAY_MS)
+    .onStart(() => scheduleOnRN(startRepeating))
+    .onFinalize(() => scheduleOnRN(setIsHeld, false));
+  return Gesture.Race(holdGesture, tapGesture);
+}
