@@ -1,10 +1,59 @@
-import { toCardinal } from 'n2words/es-ES';
+import { toCardinal as toCardinalEs } from 'n2words/es-ES';
+import { toCardinal as toCardinalMx } from 'n2words/es-MX';
 
 import type { LanguageCases } from '../languageCases';
 
 export const SPANISH_CASES: LanguageCases = {
-  spellers: { 'es-ES': toCardinal },
+  spellers: { 'es-ES': toCardinalEs, 'es-MX': toCardinalMx },
   transcripts: {
-    'es-ES': [['12 + 7', '12+7']],
+    'es-ES': [
+      ['veintiún mil cuarenta y tres', '21043'],
+      ['setecientas dieciséis', '716'],
+      ['cuatro mil millones', '4000000000'],
+      ['dos billones', '2000000000000'],
+      ['millón y medio', '1500000'],
+      ['un cuarto de millón', '250000'],
+      ['seis coma cero ocho', '6.08'],
+      ['nueve con setenta y cinco', '9.75'],
+      ['tres onceavos', '3÷11'],
+      ['1.250 mas 3', '1250+3'],
+      ['trece por 6 menos dos', '13×6−2'],
+      ['91 partido por siete', '91÷7'],
+      ['suma 15 con 3', '15+3'],
+      ['a 52 réstale nueve', '52−9'],
+      ['multiplica 16 por once', '16×11'],
+      ['divide 96 por 4', '96÷4'],
+      ['divide 18 entre 2 y súmale 3', '18÷2+3'],
+      ['la diferencia entre 12 y 70', '70−12'],
+      ['el 12 porciento de 350', '12%×350'],
+      ['7 por cien', '7×100'],
+      ['85 más el 10 por cien', '85+10%'],
+      ['7 por ciento veinte', '7×120'],
+      ['saca el 20% de 85', '20%×85'],
+      ['quítale el 20% a 85', '85−20%'],
+      ['aumenta 64 en un 5 por ciento', '64+5%'],
+      ['86 por la mitad', '86÷2'],
+      ['86 menos la mitad', '86÷2'],
+      ['quita la mitad de 86', '86÷2'],
+      ['la quinta parte de 85', '85÷5'],
+      ['las tres cuartas partes de 88', '3÷4×88'],
+      ['14 al cuadrado', '14^2'],
+      ['3 a la séptima', '3^7'],
+      ['3 elevado a menos 2', '3^(−2)'],
+      ['raíz quinta de 243', '5√243'],
+      ['abrir paréntesis 6 más 2 cerrar paréntesis por 9', '(6+2)×9'],
+      ['¿me puedes decir cuál es el resultado de multiplicar 13 por 4?', '13×4'],
+      ['cuánto son 6 y 7', '6+7'],
+      ['multiplícalo por 15', '×15'],
+      ['aumenta 90 en un tercio', '90×(1+1÷3)'],
+      ['tres menos cuarto', null],
+      ['las tres y media', null],
+      ['4 metros más 2', null],
+      ['3 veces más que 10', null],
+    ],
+    'es-MX': [
+      ['1,250 más 3', '1250+3'],
+      ['dos punto cinco por 8', '2.5×8'],
+    ],
   },
 };
