@@ -1,25 +1,411 @@
-import type { WordTable } from '../wordTable';
+import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const OF = "(di|d'|del|dello|della|dell'|dei)";
+const TO = "(a|ad|al|allo|alla|all')";
+const FROM = "(da|dal|dallo|dalla|dall')";
+
+function createNumbers(): NumberTable {
+  // The final vowel drops before uno, otto and -esimo: ventuno, ventesimo.
+  const tensStems = {
+    20: 'vent',
+    30: 'trent',
+    40: 'quarant',
+    50: 'cinquant',
+    60: 'sessant',
+    70: 'settant',
+    80: 'ottant',
+    90: 'novant',
+  };
+  const stemsBeforeUno = {
+    101: 'cent',
+    201: 'duecent',
+    301: 'trecent',
+    401: 'quattrocent',
+    501: 'cinquecent',
+    601: 'seicent',
+    701: 'settecent',
+    801: 'ottocent',
+    901: 'novecent',
+  };
+  const stemsBeforeEsimo = mergeForms(tensStems, {
+    11: 'undic',
+    12: 'dodic',
+    13: 'tredic',
+    14: 'quattordic',
+    15: 'quindic',
+    16: 'sedic',
+    17: 'diciassett',
+    18: 'diciott',
+    19: 'diciannov',
+    100: 'cent',
+    1000: 'mill',
+  });
+  // After tens: ventunesimo, ventitreesimo.
+  const unitStems = {
+    1: 'un',
+    2: 'du',
+    3: 'tre',
+    4: 'quattr',
+    5: 'cinqu',
+    6: 'sei',
+    7: 'sett',
+    8: 'ott',
+    9: 'nov',
+  };
+  const stemsFromThree = mergeForms(appendEndings(stemsBeforeEsimo, 'esim'), {
+    3: 'terz',
+    4: 'quart',
+    5: 'quint',
+    6: 'sest',
+    7: 'settim',
+    8: 'ottav',
+    9: 'non',
+    10: 'decim',
+  });
+  const denominatorStems = mergeForms(stemsFromThree, {
+    2: 'mezz',
+    25: 'venticinquesim',
+    32: 'trentaduesim',
+    64: 'sessantaquattresim',
+    1e6: 'milionesim',
+  });
+  return {
+    cardinals: mergeForms(tensStems, appendEndings(stemsBeforeUno, 'un[o|a]'), {
+      // Otto and ottanta share their o with cento: centottanta.
+      0: 'zero',
+      1: 'un[o|a]',
+      2: 'due',
+      3: 'tre',
+      4: 'quattro',
+      5: 'cinque',
+      6: 'sei',
+      7: 'sette',
+      8: '[o]tto',
+      9: 'nove',
+      10: 'dieci',
+      11: 'undici',
+      12: 'dodici',
+      13: 'tredici',
+      14: 'quattordici',
+      15: 'quindici',
+      16: 'sedici',
+      17: 'diciassette',
+      18: 'diciotto',
+      19: 'diciannove',
+      20: 'venti',
+      30: 'trenta',
+      40: 'quaranta',
+      50: 'cinquanta',
+      60: 'sessanta',
+      70: 'settanta',
+      80: '[o]ttant[a]',
+      90: 'novanta',
+    }),
+    scales: {
+      100: 'cento',
+      1000: 'mille|mila',
+      1e6: '[di] milion(e|i)|mln',
+      1e9: '[di] miliard(o|i)|mld',
+      1e12: 'bilion(e|i)',
+      1e15: 'biliard(o|i)',
+      1e18: 'trilion(e|i)',
+    },
+    scaleJoiners: 'e',
+    decimalPoints: 'virgola|punto',
+    negativeSigns: 'meno',
+    ordinals: appendEndings(
+      mergeForms(stemsFromThree, appendEndings(unitStems, 'esim'), { 1: 'prim', 2: 'second' }),
+      'o|a',
+    ),
+    ordinalSuffixes: 'º|ª|°|esim(o|a)',
+    denominators: appendEndings(denominatorStems, 'o|i'),
+    fractions: { '1/2': 'mezz(o|a)' },
+    mixedNumberJoiners: 'e|(inter(o|i)|unità) [e]',
+  };
+}
+
+function createTerms(): PatternsByFormula {
+  const numbers = '[[i] [due|tre] numeri]';
+  const between = `(${OF}|tra|fra)`;
+  const raised = '[elevat(o|a|i)]';
+  const on = '(su|sul|sui|sulla)';
+  const surcharge =
+    '(iva|tass(a|e)|mancia|aumento|maggiorazione|ricarico|interess(e|i)|commissione)';
+  const discount = '(sconto|riduzione|ribasso)';
+  return {
+    'a^2': [`{a} ${raised} al quadrato`, '{a} quadr[at]o', `quadrato ${OF} {a}`],
+    'a^3': [`{a} ${raised} al cubo`, `cubo ${OF} {a}`],
+    'a^b': [
+      `{a} ${raised} [alla|a] potenza [di] {b}`,
+      `{a} ${raised} [all'|con] esponente {b}`,
+      `{a} ${raised} alla {b:ordinal} [potenza]`,
+      '{a} alla {b:number}',
+      `{a} elevat(o|a|i) [${TO}] {b}`,
+      `{b:ordinal} potenza ${OF} {a}`,
+    ],
+    'a^(−b)': `{a} ${raised} alla meno {b:ordinal} [potenza]`,
+    '√a': `radice [quadrata|quadra] [${OF}] {a}`,
+    '3√a': `radice (cubica|al cubo) [${OF}] {a}`,
+    'b√a': [
+      `radice {b:ordinal} [${OF}] {a}`,
+      `{b:ordinal} radice ${OF} {a}`,
+      `radice [di|con] (indice|ordine|grado) {b:number} ${OF} {a}`,
+    ],
+    'a%': '{a} (per cento)',
+    'a÷1000×b': `{a:number} per mille ${OF} {b}`,
+    'a%×b': `{a:number} (per cento|%) ${on} {b}`,
+    'a×b': [
+      `{a:percent} ${OF} {b}`,
+      `{a:percent} (di|d') ${surcharge} (${OF}|${on}) {b}`,
+      `${surcharge} (${OF}|${TO}) {a:percent} (${OF}|${on}) {b}`,
+      `{a:fraction} ${OF} {b}`,
+      `(prodotto|moltiplicazione) ${between} ${numbers} {a:expression} (e|ed|con) {b}`,
+    ],
+    'a+b': [
+      `(somma|totale|addizione) ${between} ${numbers} {a:expression} (e|ed|con) {b}`,
+      `{b} in più (${OF}|rispetto a|${on}) {a}`,
+      `[un] (aumento|ricarico) ${OF} {b:percent} (${on}|di) {a}`,
+      `{a} (con|col|più) {b:percent} ([di|d'] ${surcharge}|in più)`,
+      `{a} (con|più) [l'|la|un[a]] ${surcharge} (${OF}|${TO}) {b:percent}`,
+    ],
+    '|a−b|': `differenza [c'è] (tra|fra) ${numbers} {a:expression} (e|ed) {b}`,
+    'a−b': [
+      `(differenza ${OF}|sottrazione ${between}) ${numbers} {a:expression} (e|ed|meno) {b}`,
+      `{b} in meno (${OF}|rispetto a|${on}) {a}`,
+      `{b:percent} di ${discount} (${on}|di|da) {a}`,
+      `[un[o|a]] ${discount} ${OF} {b:percent} (${on}|di|da|a) {a}`,
+      `{a} (con|col|meno|al) {b:percent} ([di] ${discount}|in meno)`,
+      `{a} (con|meno|dopo) [lo|la|un[o|a]] ${discount} ${OF} {b:percent}`,
+    ],
+    'a÷b': [
+      `(quoziente|divisione|rapporto) ${between} ${numbers} {a:expression} (e|ed|per|diviso [per]) {b}`,
+      `{b:ordinal} parte ${OF} {a}`,
+      `(il|l') {b:ordinal} ${OF} {a}`,
+    ],
+    a: [
+      `(somma [totale]|totale|addizione) ${between} ${numbers} {a:sum}`,
+      `(prodotto|moltiplicazione) [${between}] ${numbers} {a:product}`,
+      '(i|gli) {a:fraction}',
+      'un {a:percent}',
+    ],
+    '(a+b)÷2': `media ${between} {a} (e|ed) {b}`,
+    'a×2': [`doppio ${OF} {a}`, '{a} raddoppiato'],
+    'a×3': [`triplo ${OF} {a}`, '{a} triplicato'],
+    'a×4': `quadruplo ${OF} {a}`,
+    'a×5': `quintuplo ${OF} {a}`,
+    'a÷2': [`[una] metà ${OF} {a}`, '{a} dimezzato'],
+    'a×10': '{a:number} decin(a|e)',
+    'a×100': '{a:number} centinai(o|a)',
+    'a×12': ['{a:number} dozzin(a|e)', '{a:fraction} dozzina'],
+    '1÷a': `(inverso|reciproco) ${OF} {a}`,
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  // Object pronouns attach to the verb: aggiungici, dividilo.
+  const pronouns = '[mi|ci|lo|la|ne|gli]';
+  const conjugateAre = (stems: string): string =>
+    `${groupForms(stems)}(a|o|[h]i|ar[e]|ate|[h]iamo|ando)${pronouns}`;
+  const conjugateEre = (stems: string): string =>
+    `${groupForms(stems)}(i|o|a|e|er[e]|ete|iamo|endo)${pronouns}`;
+  const subject = '[ci|ne|gli|lo|si]';
+  const it = '([il] tutto|questo|il (risultato|totale))';
+  const add = `(${conjugateAre('somm|addizion')}|${conjugateEre('aggiung')})`;
+  const subtract = `(sottra(i|e|rre|ggo|gga|iamo|ete|endo)${pronouns}|togl(i|ie|iere|iete|iamo|iendo)${pronouns}|tolg(o|a)|${conjugateAre('lev|scal')}|detra(i|rre))`;
+  const multiply = conjugateAre('moltiplic');
+  const divide = `(${conjugateEre('[sud]divid')}|[ri]partisci|spartisci)`;
+  const increase = conjugateAre('aument|increment|maggior');
+  const decrease = `(diminui(sci|sco|re|te|amo)|ridu(ci|co|rre|cete|ciamo)|${conjugateAre('abbass|scont')})${pronouns}`;
+  const raise = conjugateAre('elev');
+  const shares = '[persone|parti [uguali]]';
+  return {
+    'a+b': [
+      `${add} {a} (e|ed|con) {b} [insieme]`,
+      `${add} {b} ${TO} {a}`,
+      `${add} {b:percent} (di|d') (iva|tasse|mancia) ${TO} {a}`,
+      `${add} ${TO} {a} {b}`,
+      `${TO} {a} ${subject} ${add} {b}`,
+      `${subject} ${add} [altri|ancora] {b} [al (risultato|totale)]`,
+      `${increase} {a} ${OF} {b:amount}`,
+      `${increase} [${it}] ${OF} {b:amount}`,
+      `{a} (aumentat|incrementat|maggiorat)(o|a|i) ${OF} {b:amount}`,
+      'quanto (fa|fanno) {a:number} (e|ed) {b:number}',
+      '{a:number} (e|ed) {b:number} (fa|fanno|quanto (fa|fanno)|sommati)',
+    ],
+    'a−b': [
+      `${subtract} {b} (${FROM}|${TO}) {a}`,
+      `${subtract} {a} (meno|-) {b}`,
+      `${subtract} (${FROM}|${TO}) {a} {b}`,
+      `(${FROM}|${TO}) {a} ${subject} ${subtract} {b}`,
+      `${subject} ${subtract} [altri|ancora] {b} [(dal|al) (risultato|totale)]`,
+      `${decrease} {a} ${OF} {b:amount}`,
+      `${decrease} [${it}] ${OF} {b:amount}`,
+      `{a} (diminuit|ridott|scontat|ribassat)(o|a|i) (${OF}|al) {b:amount}`,
+      `{b} (sottratt|tolt)(o|a|i) (${FROM}|${TO}) {a}`,
+    ],
+    'a×b': [
+      `${multiply} {a} (per|con) {b}`,
+      `${subject} ${multiply} [${it}] per {b}`,
+      '{a} e {b} moltiplicati',
+      '{b:percent} (di questo|del (risultato|totale))',
+      '{b:fraction} (di questo|del (risultato|totale))',
+    ],
+    'a÷b': [
+      `${divide} {a} (per|in|tra|fra|con|diviso) {b} ${shares}`,
+      `${subject} ${divide} [${it}] (per|in|tra|fra) {b} ${shares}`,
+      '{a} divis(o|a|i) [per|in|tra|fra] {b} (persone|parti [uguali])',
+      'quante volte [ci] (sta|entra|è contenuto) {b} (in|nel) {a}',
+      'quante volte {b} [ci] (sta|entra|è contenuto) (in|nel) {a}',
+    ],
+    a: [
+      `${add} [insieme] [i numeri] {a:sum} [insieme]`,
+      `${multiply} [i numeri] {a:product} [tra loro|insieme]`,
+    ],
+    'a^b': [
+      `${raise} {a} (a|alla) [potenza [di]] {b}`,
+      `${raise} {a} alla {b:ordinal} [potenza]`,
+      `${raise} [${it}] (a|alla) [potenza [di]] {b}`,
+      `${raise} [${it}] alla {b:ordinal} [potenza]`,
+    ],
+    'a^2': [`${raise} {a} al quadrato`, `${raise} al quadrato {a}`, `${raise} [${it}] al quadrato`],
+    'a^3': [`${raise} {a} al cubo`, `${raise} al cubo {a}`, `${raise} [${it}] al cubo`],
+    '√a': '[fai|estrai] [la] radice quadrata [di questo|del (risultato|totale)]',
+    'a÷2': [
+      `${conjugateAre('dimezz')} {a}`,
+      `${conjugateAre('dimezz')} [${it}]`,
+      `${divide} {a} a metà`,
+      '{a} diviso a metà',
+      '[la] metà (di questo|del (risultato|totale))',
+      `${subtract} [la] metà (${OF}|${FROM}|${TO}) {a}`,
+      '{a:number} meno la metà',
+    ],
+    'a×2': [`${conjugateAre('raddoppi|duplic')} {a}`, `${conjugateAre('raddoppi|duplic')} [${it}]`],
+    'a×3': [`${conjugateAre('triplic')} {a}`, `${conjugateAre('triplic')} [${it}]`],
+    'a×4': `${conjugateAre('quadruplic')} {a}`,
+    'a×(1+b)': [
+      `${increase} {a} ${OF} {b:fraction}`,
+      `${increase} [${it}] ${OF} {b:fraction}`,
+      `{a} (aumentat|incrementat|maggiorat)(o|a|i) ${OF} {b:fraction}`,
+    ],
+    'a×(1−b)': [
+      `${decrease} {a} ${OF} {b:fraction}`,
+      `${decrease} [${it}] ${OF} {b:fraction}`,
+      `{a} (diminuit|ridott|scontat|ribassat)(o|a|i) (${OF}|al) {b:fraction}`,
+    ],
+    // The fraction may be an amount or a share of {a}. Both readings tie, so it is refused.
+    'a−a×b': `${subtract} {b:fraction} (${FROM}|${TO}) {a}`,
+    'a÷b×100': [
+      '(che|quale) percentuale di {b} (è|rappresenta) {a}',
+      '(che|quale) percentuale (è|rappresenta) {a} (di|su|rispetto a) {b}',
+      '{a} (che|quale) percentuale è di {b}',
+    ],
+  };
+}
 
 export function createItalianTable(): WordTable {
+  const bracket = '[la|una] (parentesi [tonda]|tonda)';
+  const answer = '[il|la|un|una] (risultato|risposta|soluzione|valore|totale)';
+  const equals =
+    '(fa|fanno|farà|farebbe|faccia|è|sono|sia|sarà|sarebbe|dà|danno|viene [fuori]|vengono|esce|vale|risulta|equivale|corrisponde|ammonta|resta|rimane)';
   return {
     decimalSeparator: 'comma',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    numbers: createNumbers(),
+    operators: {
+      add: 'più|(sommat|aggiunt|addizionat)(o|a|i) (a|ad|al|con)',
+      subtract: 'meno',
+      multiply: 'per|volte|moltiplicat(o|a|i) [per|con]',
+      divide: 'divis(o|a|i) [per|in|tra|fra]|fratto|su',
+    },
+    openParentheses: [
+      `(apr(i|o|ire|iamo|a)|aperta|inizio) ${bracket}`,
+      'parentesi [tonda] [aperta]',
+    ],
+    closeParentheses: [
+      `(chiud(i|o|ere|iamo|a)|chiusa|fine) ${bracket}`,
+      'parentesi [tonda] chiusa',
+    ],
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors:
+      'e|poi|dopo|quindi|ora|adesso|infine|questo|[il] tutto|(il|al|dal) (risultato|totale)',
+    listJoiners: 'e|ed',
+    articles: "il|lo|la|l'|[il] numero",
+    currencies: { '€': '[di] euro', $: '[di] dollar(o|i)', CHF: 'franchi|chf' },
+    leadIns: [
+      'ehi|hey|ciao|salve|buongiorno|buonasera|senti|ascolta|ok[ay]|allora|dunque|quindi|bene|beh|ehm|e|ma|ora|adesso|dai|vediamo',
+      "per (favore|piacere|cortesia)|ti prego|scus(a|i|ami)|calcolatrice|sayquals|[una] domanda [veloce]|un (po'|attimo)|al volo|subito|velocemente|esattamente|circa|gentilmente|solo",
+      `[a] quant(o|i)|quant'|qual[e|i] [numero]|[a] [che] (cosa|cos')|che [numero]|come|${equals} [uguale [a]]`,
+      'io|tu|lei|mi|ti|ci|si|me lo|per me',
+      'puoi|può|potr(esti|ebbe)|posso|riesci a|riusciresti a|vuoi|voglio|vorrei|volevo|devo|dovrei|piacerebbe|serve|servirebbe|ho bisogno (di|che|del|della)|chied(o|evo)|è possibile|prova a',
+      'sai|sa|sapr(esti|ebbe)|sapere|conosc(i|ere)|aiut(a|i|are|ar)[mi|ci] [a|con]|[un] aiuto con',
+      "(dimmi|dicci|dica|dici|dire|dirmi|di'|dammi|dia|dare|darmi|mostra[mi]|mostrarmi|ricordami|fammi [vedere]|fai|fare|farmi|facciamo|faccio)",
+      '(calcol(a|i|o|are|ar|iamo)|risolv(i|a|o|ere|er)|trov(a|i|are|ar)|determina[re]|esegui[re]|svolgi|controlla|verifica|estrai|conta|prendi|prendo)[mi|ci]',
+      `${answer} [esatt(o|a)] [${OF}|${TO}|per]|rispondi [a]`,
+      `[il|la|l'|quest(o|a|')|un[a]] [seguente] (calcolo|conto|operazione|equazione|problema|espressione) [matematic(o|a)|di matematica] [${OF}]|questo|questa (somma|addizione|sottrazione|moltiplicazione|divisione)`,
+      'ottengo|ottien(i|e)|otteniamo|ho|succede|se|quando|dopo',
+    ],
+    closings: [
+      'per (favore|piacere|cortesia)|grazie [mille|tante]|per me|esattamente|circa|allora|in (totale|tutto)|subito|al volo|adesso',
+      `[mi|ci] ${equals}|uguale [a]|[a] (quanto|[che] cosa)|quant'|qual|ottengo|[si] ottiene|[lo] sai|dimmi`,
+      answer,
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 per 7', expression: '12×7' },
+      { category: 'basic', transcript: 'sottrai 18 da 250', expression: '250−18' },
+      { category: 'basic', transcript: 'quanto fa 3 milioni diviso 12', expression: '3000000÷12' },
+      { category: 'decimal', transcript: '19 virgola 9 per 3 più 5', expression: '19.9×3+5' },
+      { category: 'percent', transcript: 'il 15 per cento di 60', expression: '15%×60' },
+      { category: 'percent', transcript: '200 più il 22 per cento', expression: '200+22%' },
+      { category: 'percent', transcript: '60 scontato del 25 per cento', expression: '60−25%' },
+      { category: 'power', transcript: '9 al quadrato', expression: '9^2' },
+      { category: 'power', transcript: '2 alla decima', expression: '2^10' },
+      { category: 'root', transcript: 'radice quadrata di 169', expression: '√169' },
+      { category: 'root', transcript: 'radice cubica di 64', expression: '3√64' },
+      { category: 'fraction', transcript: 'due terzi di 90', expression: '2÷3×90' },
+      { category: 'fraction', transcript: 'uno e mezzo per 8', expression: '1.5×8' },
+      {
+        category: 'parentheses',
+        transcript: 'aperta parentesi 4 più 5 chiusa parentesi per 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'parentheses', transcript: '4 più 5, il tutto diviso 3', expression: '(4+5)÷3' },
+      { category: 'continuation', transcript: 'per 4', expression: '×4' },
+      { category: 'continuation', transcript: 'dividi il risultato per 2', expression: '÷2' },
+    ],
+    contextualStrings: [
+      'più',
+      'meno',
+      'per',
+      'diviso',
+      'moltiplicato per',
+      'fratto',
+      'virgola',
+      'per cento',
+      'di sconto',
+      'al quadrato',
+      'al cubo',
+      'elevato a',
+      'alla seconda',
+      'radice quadrata di',
+      'radice cubica di',
+      'aperta parentesi',
+      'chiusa parentesi',
+      'somma',
+      'aggiungi',
+      'sottrai',
+      'moltiplica',
+      'dividi',
+      'la metà di',
+      'il doppio di',
+      'un terzo',
+      'un quarto',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'meno {value}',
+      approximate: 'circa {value}',
+      decimal: '{integer} virgola {fraction}',
+      longNumber: 'un numero di {count} cifre, che inizia con {digits}',
     },
   };
 }
