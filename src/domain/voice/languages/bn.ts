@@ -1,25 +1,393 @@
-import type { WordTable } from '../wordTable';
+import { mergeForms } from '../lexicon/forms';
+import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+// Case endings follow digits as separate words (১০ এর) and attach to number words (দশের).
+const OF = '(-এর|-ের|-র|-য়ের)';
+const OBJECT = '-কে';
+const IN = '(-এ|-ে|-তে|-য়|-য়ে)';
+const AND = '(এবং|আর|ও)';
+const TIMES = '(গুণ|গুন)[ন]';
+const TAX = '(ভ্যাট|জিএসটি|ট্যাক্স|টিপস|বকশিশ|সুদ|কমিশন|লাভ)';
+// The imperative, conditional and conjunctive forms of করা and দেওয়া.
+const GIVE = '(দাও|দিন|দে|দিলে|দিয়ে|দিই|দেই|দিতে|দেবে|দেবেন|দিবেন|দেওয়া হলে|দেওয়ার পর[ে])';
+const DO = `(কর[ো|ুন|লে|ে|ি|তে|বে|বেন|া|া হলে|া হয়|ার পর[ে]]|করে ${GIVE})`;
+
+function createNumbers(): NumberTable {
+  const englishCardinals = {
+    1: 'ওয়ান',
+    2: 'টু',
+    3: 'থ্রি',
+    4: 'ফোর',
+    5: 'ফাইভ',
+    6: 'সিক্স',
+    7: 'সেভেন',
+    8: 'এইট',
+    9: 'নাইন',
+    10: 'টেন',
+  };
+  return {
+    cardinals: mergeForms(englishCardinals, {
+      0: 'শূন্য|শুন্য|শূণ্য|জিরো',
+      1: 'এক',
+      2: 'দুই|দু',
+      3: 'তিন',
+      4: 'চার',
+      5: 'পাঁচ|পাচ',
+      6: 'ছয়|ছ',
+      7: 'সাত',
+      8: 'আট',
+      9: 'নয়|ন',
+      10: 'দশ',
+      11: 'এগার[ো]',
+      12: 'বার[ো]',
+      13: 'তের[ো]',
+      14: '(চৌদ্দ|চোদ্দ)[ো]',
+      15: 'পনের[ো]|পনর',
+      16: 'ষোল[ো]',
+      17: 'সতের[ো]|সতর',
+      18: '(আঠার|আঠের)[ো]',
+      19: '(উ|ঊ)নিশ|উন্নিশ',
+      20: 'বিশ|কুড়ি',
+      21: 'একুশ',
+      22: 'বাইশ',
+      23: 'তেইশ',
+      24: 'চব্বিশ',
+      25: 'পঁচিশ|পচিশ',
+      26: 'ছাব্বিশ',
+      27: 'সাতা[ই]শ',
+      28: '(আঠা|আটা)[ই]শ',
+      29: '(উ|ঊ)ন(ত্রিশ|তিরিশ)',
+      30: 'ত্রিশ|তিরিশ',
+      31: 'এক(ত্রিশ|তিরিশ)',
+      32: 'বত্রিশ',
+      33: 'তেত্রিশ',
+      34: '(চৌ|চৌঁ)(ত্রিশ|তিরিশ)',
+      35: '(পঁয়|পয়)(ত্রিশ|তিরিশ)',
+      36: 'ছত্রিশ',
+      37: '(সাঁই|সাই|সাত)(ত্রিশ|তিরিশ)',
+      38: 'আট(ত্রিশ|তিরিশ)',
+      39: '(উ|ঊ)নচল্লিশ',
+      40: 'চল্লিশ',
+      41: 'একচল্লিশ',
+      42: '(বি|বে)য়াল্লিশ',
+      43: 'তেতাল্লিশ',
+      44: '(চুয়া|চৌচ|চৌয়া)ল্লিশ',
+      45: '(পঁয়|পয়)তাল্লিশ',
+      46: '(ছে|ছি|ছয়)চল্লিশ',
+      47: 'সাতচল্লিশ',
+      48: 'আটচল্লিশ',
+      49: '(উ|ঊ)নপঞ্চাশ',
+      50: 'পঞ্চাশ',
+      51: 'একান্ন[ো]',
+      52: '(বাহা|বায়া)ন্ন[ো]',
+      53: '(তিপ্পা|তেপ্পা|তিপা)ন্ন[ো]',
+      54: 'চুয়ান্ন[ো]',
+      55: 'পঞ্চান্ন[ো]',
+      56: '(ছাপ্পা|ছাপা)ন্ন[ো]',
+      57: 'সাতান্ন[ো]',
+      58: '(আটা|আঠা)ন্ন[ো]',
+      59: '(উ|ঊ)নষা[ই]ট',
+      60: 'ষা[ই]ট',
+      61: 'একষট্টি',
+      62: 'বাষট্টি',
+      63: 'তেষট্টি',
+      64: '(চৌ|চৌঁ)ষট্টি',
+      65: '(পঁয়|পয়)ষট্টি',
+      66: '(ছে|ছি)ষট্টি',
+      67: 'সাতষট্টি',
+      68: 'আটষট্টি',
+      69: '(উ|ঊ)নসত্তর',
+      70: 'সত্তর',
+      71: 'একাত্তর',
+      72: 'বাহাত্তর',
+      73: '(তিয়া|তেহা|তেয়া)ত্তর',
+      74: 'চুয়াত্তর',
+      75: '(পঁ|প)চাত্তর',
+      76: 'ছিয়াত্তর',
+      77: 'সাতাত্তর',
+      78: '(আটা|আঠা)ত্তর',
+      79: '(উ|ঊ)ন(আ|া)শি',
+      80: 'আশি',
+      81: 'একাশি',
+      82: 'বিরাশি',
+      83: 'তিরাশি',
+      84: 'চুরাশি',
+      85: '(পঁ|প)চাশি',
+      86: 'ছিয়াশি',
+      87: 'সাতাশি',
+      88: '(আটা|অষ্টা|অষ্টআ|আঠা)শি',
+      89: '(উ|ঊ)ননব্বই',
+      90: 'নব্বই|নব্বুই',
+      91: 'একানব্ব(ই|ুই)',
+      92: 'বিরানব্ব(ই|ুই)',
+      93: 'তিরানব্ব(ই|ুই)',
+      94: 'চুরানব্ব(ই|ুই)',
+      95: '(পঁ|প)চানব্ব(ই|ুই)',
+      96: 'ছিয়ানব্ব(ই|ুই)',
+      97: 'সাতানব্ব(ই|ুই)',
+      98: '(আটা|আঠা)নব্ব(ই|ুই)',
+      99: 'নিরানব্ব(ই|ুই)',
+      1.5: 'দেড়',
+      2.5: 'আড়াই',
+    }),
+    scales: {
+      100: 'শ[ো]|শত',
+      1000: 'হাজার|সহস্র',
+      1e5: 'লাখ|লক্ষ',
+      1e6: 'মিলিয়ন',
+      1e7: 'কোটি',
+      1e9: 'বিলিয়ন|আরব',
+      1e11: 'খরব',
+      1e12: 'ট্রিলিয়ন',
+      1e13: 'নীল',
+      1e15: 'পদ্ম',
+    },
+    tensOrder: 'listed',
+    decimalPoints: 'দশমিক|পয়েন্ট|ডট',
+    negativeSigns: 'মাইনাস|ঋণাত্মক|নেগেটিভ|বিয়োগ',
+    ordinals: {
+      1: 'প্রথম',
+      2: 'দ্বিতীয়',
+      3: 'তৃতীয়',
+      4: 'চতুর্থ',
+      5: 'পঞ্চম',
+      6: 'ষষ্ঠ',
+      7: 'সপ্তম',
+      8: 'অষ্টম',
+      9: 'নবম',
+      10: 'দশম',
+    },
+    ordinalSuffixes: 'তম|র্থ|ম|ষ্ঠ',
+    denominators: {
+      3: 'তৃতীয়াংশ',
+      4: 'চতুর্থাংশ',
+      5: 'পঞ্চমাংশ',
+      6: 'ষষ্ঠাংশ',
+      7: 'সপ্তমাংশ',
+      8: 'অষ্টমাংশ',
+      9: 'নবমাংশ',
+      10: 'দশমাংশ',
+    },
+    fractions: { '1/2': 'অর্ধেক|অর্ধ|আধ[া]|হাফ', '1/3': 'তৃতীয়াংশ', '1/4': 'সিকি|চতুর্থাংশ' },
+    numeratorLinks: 'বাই',
+    denominatorLinks: 'ভাগের',
+    mixedNumberJoiners: 'পূর্ণ|সমস্ত',
+    offsetsBefore: { '1/2': 'সাড়ে', '1/4': 'সোয়া|সওয়া', '-1/4': 'পৌনে' },
+  };
+}
+
+function createTerms(): PatternsByFormula {
+  const power = '(ঘাত|পাওয়ার|সূচক|শক্তি)';
+  const square = '(বর্গ|স্কয়ার|স্কোয়ার|স্কোয়্যার|স্কয়্যার)';
+  const cube = '(ঘন|কিউব)';
+  const root = '(মূল|রুট)';
+  const squareRoot = `(${square}${root}|রুট [ওভার])`;
+  const upon = `(${OF} [উপর|ওপর|উপরে|ওপরে]|${IN}|থেকে)`;
+  const after = `[${OF} পর[ে]|${IN}|সহ|হলে|${GIVE}]`;
+  return {
+    'a^2': `{a} [${OF}] ${square}`,
+    'a^3': `{a} [${OF}] ${cube}[ফল]`,
+    'a^b': [
+      `{a} [${OF}|টু দি|টু দ্য|টু দা|টু] ${power} [অফ] {b}`,
+      `{a} ${OF} {b:ordinal} ${power}`,
+      `{a} ${OF} {b:number} ${power}`,
+      `{a} ${OF} (উপর|ওপর) ${power} {b}`,
+    ],
+    '√a': [`{a} ${OF} ${squareRoot}`, `${squareRoot} [অফ] {a}`],
+    '3√a': [`{a} ${OF} ${cube}${root}`, `${cube}${root} [অফ] {a}`],
+    'b√a': `{a} ${OF} {b:ordinal} ${root}`,
+    'a%': ['{a} (শতাংশ|পার্সেন্ট|পারসেন্ট|পার্সেন্টেজ|পারসেন্টেজ)', 'শতকরা {a:number} [ভাগ]'],
+    'a×b': [
+      `{a} ${OF} {b:percent}`,
+      `{a} ${OF} {b:fraction}`,
+      `{a} ${OF} {b:number} -${TIMES}`,
+      `{a} ${upon} {b:percent} ${TAX}`,
+      '{a:percent} অফ {b}',
+    ],
+    'a+b': [
+      `{a} (থেকে|${OF} [চেয়ে|থেকে]) {b} বেশি`,
+      `{a} [${upon}] {b:percent} বৃদ্ধি [পেলে|হলে]`,
+      `{a} [${upon}] {b:percent} ${TAX} (সহ|সমেত)`,
+    ],
+    'a−b': [
+      `{a} (থেকে|${OF} [চেয়ে|থেকে]) {b} কম`,
+      `{a} ${upon} {b:percent} (ছাড়|ডিসকাউন্ট|অফ|হ্রাস) ${after}`,
+      `{a} ${AND} {b} [${OF}] [মধ্যে|মধ্যকার] (পার্থক্য|বিয়োগফল|অন্তর|তফাৎ|তফাত|ব্যবধান)`,
+    ],
+    'a÷b': `{a} ${AND} {b} ${OF} (ভাগফল|অনুপাত)`,
+    a: [
+      `{a:sum} [${OF}] (যোগফল|সমষ্টি)`,
+      `{a:sum} ${OF} (যোগ|মোট)`,
+      `{a:product} [${OF}] ${TIMES}ফল`,
+      `{a:product} ${OF} ${TIMES}`,
+      '{a:fraction} (ভাগ|অংশ)',
+      `{a:percent} ${TAX}`,
+    ],
+    '(a+b)÷2': `{a} ${AND} {b} ${OF} গড়`,
+    'a×2': `{a} ${OF} (দ্বি${TIMES}|ডাবল|ডবল)`,
+    'a×12': '{a:number} ডজন',
+  };
+}
+
+function createCommands(): PatternsByFormula {
+  const causative = '(াও|ান|ালে|িয়ে|াই|ানো হলে)';
+  const add = `((যোগ|প্লাস|অ্যাড|এড|যুক্ত|বৃদ্ধি) (${DO}|${GIVE}|হলে)|(বাড়|মেল|মিল)${causative}|বাড়লে|জুড়লে)`;
+  const subtract = `((বিয়োগ|মাইনাস|বাদ|কম|হ্রাস) (${DO}|${GIVE}|হলে|গেলে)|(কম|সর)${causative}|কমলে|গেলে)`;
+  const multiply = `(${TIMES}|মাল্টিপ্লাই) [${DO}|${GIVE}]`;
+  const divide = `(ভাগ|ডিভাইড|বিভক্ত) [${DO}|${GIVE}]`;
+  const together = `(${OF} (সাথে|সঙ্গে)|সাথে|সঙ্গে|${IN})`;
+  const by = '(দিয়ে|দ্বারা)';
+  const from = `[${OF}] (থেকে|হতে)`;
+  // After a division these words ask for the remainder, so they are not among the closings.
+  const remains = '([আর] [কত [টাকা]] [বাকি|অবশিষ্ট] [কত] (থাকে|থাকবে|থাকল[ো]|রইল[ো])|বাকি|অবশিষ্ট)';
+  const double = `(দ্বি${TIMES}|ডাবল|ডবল)`;
+  return {
+    'a+b': [
+      `{a} ${together} [আরও|আরো] {b} [${OBJECT}] (${add}|যোগ)`,
+      `{a} ${OBJECT} {b} [${together}|${by}] ${add}`,
+      `{a} থেকে {b:percent} ${add}`,
+      `{a:number} {b:percent} ${add}`,
+      `[${together}] [আরও|আরো] {b} ${add}`,
+      `{a} ${AND} {b} (মিলে|মিলিয়ে)`,
+      `{a:number} ${AND} {b:number} [${IN}|মোট|সমান|একসাথে] কত`,
+    ],
+    'a−b': [
+      `{a} ${from} {b} [${OBJECT}] (${subtract}|বিয়োগ|বাদ) [${remains}]`,
+      `{a} (বিয়োগ|মাইনাস) {b:operand} ${remains}`,
+      `{a} - {b:operand} ${remains}`,
+      `{b} ${OBJECT} {a} ${from} ${subtract}`,
+      `{a} ${OBJECT} {b:percent} ${subtract}`,
+      `{a:number} {b:percent} ${subtract}`,
+      `[${from}] {b} ${subtract}`,
+    ],
+    'a×b': [
+      `{a} ${OBJECT} {b} [${by}|${together}] ${multiply}`,
+      `{a} ${together} {b} [${OBJECT}|${by}] ${multiply}`,
+      `{b} ${by} {a} [${OBJECT}] ${multiply}`,
+      `{b} ${by} ${multiply}`,
+      `{b} ${TIMES} ${DO}`,
+    ],
+    'a÷b': [
+      `{a} ${OBJECT} {b} (${by}|[সমান] ভাগে|জনের মধ্যে) [সমানভাবে] ${divide}`,
+      `{a} ${OBJECT} {b} ভাগ ${DO}`,
+      `{a} টাকা {b} (${by}|জনের মধ্যে) [সমানভাবে] ${divide}`,
+      `{b} ${by} {a} ${OBJECT} ${divide}`,
+      `{b} দ্বারা (বিভক্ত|ভাজিত) {a}`,
+      `{b} ${by} ${divide}`,
+    ],
+    a: [
+      `{a:sum} [${OBJECT}] [একসাথে|একসঙ্গে] (${add}|যোগ)`,
+      `{a:product} [${OBJECT}] [একসাথে|একসঙ্গে] ${TIMES} [${DO}]`,
+      `যোগ ${DO} {a:sum}`,
+      '{a:number} [-টি] (নাও|নিন|নিয়ে|নিতে (পারো|পারেন))',
+      `${TIMES} ${DO} {a:product}`,
+    ],
+    'a×2': [`{a} ${OBJECT} ${double} ${DO}`, `${double} [${DO}]`],
+    'a÷2': [`{a} ${OBJECT} অর্ধেক ${DO}`, `অর্ধেক ${DO}`],
+    'a^2': [`{a} ${OBJECT} বর্গ ${DO}`, `বর্গ ${DO}`],
+    'a÷b×100': `{b} ${OF} (কত (শতাংশ|পার্সেন্ট)|শতকরা কত [ভাগ]) {a}`,
+  };
+}
 
 export function createBengaliTable(): WordTable {
+  const bracket = '([প্রথম] বন্ধনী|[ফার্স্ট] (ব্র্যাকেট|ব্রাকেট|ব্রেকেট))';
+  const tell = `(বল[ো|ুন|বে|বেন|তে|ে]|(জান|দেখ)(াও|ান|াবে|াবেন|াতে|িয়ে)|দেখ(ো|ুন|ি)|${GIVE})`;
+  const solve = `(হিসাব|হিসেব|গণনা|সমাধান|বের|নির্ণয়|ক্যালকুলেট|সাহায্য)[টা|টি] [${DO}]`;
+  const can = 'পার(ো|েন|বে|বেন|ি)|পার';
+  const answer = '(উত্তর|ফলাফল|ফল|মান|রেজাল্ট|যোগফল|বিয়োগফল|গুণফল|ভাগফল)[টা|টি]';
+  const know = 'জানতে (চাই|চাচ্ছি|চাইছি)|জান[ো|েন]|জানা আছে';
+  const please = '(দয়া|অনুগ্রহ)করে|প্লিজ|একটু|তাড়াতাড়ি|আমাকে|আমায়|আমার জন্য|তুমি|আপনি|কি|কী|তো|তাহলে';
   return {
     decimalSeparator: 'dot',
-    numbers: { cardinals: {}, scales: {}, decimalPoints: [], negativeSigns: [] },
-    operators: { add: [], subtract: [], multiply: [], divide: [] },
-    openParentheses: [],
-    closeParentheses: [],
-    terms: {},
-    commands: {},
-    connectors: [],
-    listJoiners: [],
-    leadIns: [],
-    closings: [],
-    examples: [{ category: 'basic', transcript: '12 + 7', expression: '12+7' }],
-    contextualStrings: [],
+    numbers: createNumbers(),
+    operators: {
+      add: 'যোগ|প্লাস',
+      subtract: 'বিয়োগ|মাইনাস|বাদ',
+      multiply: `${TIMES}|গুণিত|গুণিতক|পূরণ|ইনটু|ইন্টু|টাইমস|বার|মাল্টিপ্লাই[ড] [বাই]`,
+      divide: 'ভাগ|ভাজিত|বিভক্ত|বাই|ডিভাইড[েড] [বাই]',
+    },
+    openParentheses: `${bracket} [শুরু|খোলো|খুলুন|খোলা|খুলে|ওপেন]|(ওপেন|খোলা) ${bracket}`,
+    closeParentheses: `${bracket} (শেষ|বন্ধ|ক্লোজ) [করো|করুন|করে]|(ক্লোজ|বন্ধ) ${bracket}`,
+    terms: createTerms(),
+    commands: createCommands(),
+    connectors: [
+      `${AND}|তারপর[ে]|এরপর|এবার|এখন|আবার|একে|তাকে|এর|তার|তা`,
+      `(এটা|এটি|সেটা|ওটা|পুরোটা|${answer})[কে|র]`,
+    ],
+    listJoiners: AND,
+    particles: '-টি',
+    currencies: { '৳': 'টাকা', '₹': 'রুপি', $: 'ডলার', '€': 'ইউরো' },
+    leadIns: [
+      'আচ্ছা|ভাই|হ্যালো|হাই|ওহে|এই|ওকে|ঠিক আছে|শোনো|শুনুন|এবার|এখন|ক্যালকুলেটর|আমি|আমরা|তোমার|আপনার|যদি|যে|কত|হয়|হবে',
+      '[একটা|একটি] (অঙ্ক|অংক|প্রশ্ন)[টা|টি]',
+      please,
+      tell,
+      solve,
+      can,
+      answer,
+      know,
+      DO,
+    ],
+    closings: [
+      'কত[ো]|কতটা|কতটুকু|কয়|হয়|হবে|হল[ো]|হচ্ছে|হলে|সমান|ইকুয়াল[স] [টু]|দাঁড়ায়|দাঁড়াবে|আসে|আসবে|পাই|পাব[ো]|পাওয়া (যায়|যাবে)',
+      `${OF}|মোট|জন্য|দাম|টাকা|তা|সেটা|এটা|না|যেন|চাই|দরকার|ধন্যবাদ`,
+      please,
+      tell,
+      solve,
+      can,
+      answer,
+      know,
+      DO,
+    ],
+    examples: [
+      { category: 'basic', transcript: '12 গুণ 7', expression: '12×7' },
+      { category: 'basic', transcript: '250 থেকে 18 বিয়োগ করো', expression: '250−18' },
+      { category: 'basic', transcript: 'দেড় লাখকে 12 দিয়ে ভাগ করো', expression: '150000÷12' },
+      { category: 'decimal', transcript: '19 দশমিক 9 গুণ 3', expression: '19.9×3' },
+      { category: 'percent', transcript: '80 এর 15 শতাংশ', expression: '80×15%' },
+      { category: 'percent', transcript: '200 যোগ 10 শতাংশ', expression: '200+10%' },
+      { category: 'percent', transcript: '600 টাকায় 25 শতাংশ ছাড়', expression: '600−25%' },
+      { category: 'power', transcript: '9 এর বর্গ', expression: '9^2' },
+      { category: 'power', transcript: '2 এর ঘাত 16', expression: '2^16' },
+      { category: 'root', transcript: '169 এর বর্গমূল', expression: '√169' },
+      { category: 'fraction', transcript: '90 এর দুই তৃতীয়াংশ', expression: '90×2÷3' },
+      { category: 'fraction', transcript: 'সাড়ে তিন গুণ 8', expression: '3.5×8' },
+      {
+        category: 'parentheses',
+        transcript: 'বন্ধনী শুরু 4 যোগ 5 বন্ধনী শেষ গুণ 3',
+        expression: '(4+5)×3',
+      },
+      { category: 'continuation', transcript: 'গুণ 4', expression: '×4' },
+      { category: 'continuation', transcript: 'এর সাথে 50 যোগ করো', expression: '+50' },
+    ],
+    contextualStrings: [
+      'যোগ',
+      'প্লাস',
+      'বিয়োগ',
+      'মাইনাস',
+      'গুণ',
+      'ভাগ',
+      'দশমিক',
+      'শতাংশ',
+      'শতকরা',
+      'ছাড়',
+      'বর্গ',
+      'ঘন',
+      'ঘাত',
+      'বর্গমূল',
+      'ঘনমূল',
+      'অর্ধেক',
+      'দ্বিগুণ',
+      'তৃতীয়াংশ',
+      'বন্ধনী শুরু',
+      'বন্ধনী শেষ',
+      'সমান',
+    ],
     speech: {
-      negative: '-{value}',
-      approximate: '≈ {value}',
-      decimal: '{integer}.{fraction}',
-      longNumber: '{digits} ({count})',
+      negative: 'মাইনাস {value}',
+      approximate: 'প্রায় {value}',
+      decimal: '{integer} দশমিক {fraction}',
+      longNumber: '{count} অঙ্কের একটি সংখ্যা, যার শুরু {digits} দিয়ে',
     },
   };
 }
