@@ -26,13 +26,15 @@ export const SLOT_TYPES = [
   'operand',
   // One operand, or several joined by operators.
   'expression',
+  // An operand other than a bare fraction, since "increase 90 by a third" does not add 1÷3.
+  'amount',
   // A plain number, such as 12 or "two point five".
   'number',
   // "fourth", "4th", "4."
   'ordinal',
   // "two thirds", "half", "3/4"
   'fraction',
-  // A term whose formula is `a%`. The variable includes the percent sign.
+  // A term with a formula such as `a%` or `(a×10)%`. The variable includes the percent sign.
   'percent',
   // Two or more operands joined by `listJoiners`, or by the add or subtract operator.
   'sum',

@@ -43,6 +43,7 @@ export const GERMAN_CASES: LanguageCases = {
       ['verdopple das', '×2'],
       ['sag mir bitte was 6 mal 9 ergibt', '6×9'],
       ['der vierte Teil von 60', '60÷4'],
+      ['verringere 80 um ein Viertel', '80×(1−1÷4)'],
       ['halb drei', null],
       ['Viertel nach acht', null],
       ['zwanzig fünf', null],

@@ -46,6 +46,8 @@ export const ENGLISH_CASES: LanguageCases = {
       ['12 is what percent of 48', '12÷48×100'],
       ['the difference between 34 and 90', '90−34'],
       ['from 50 subtract 8', '50−8'],
+      ['increase 90 by a third', '90×(1+1÷3)'],
+      ['take a quarter off 80', '80−80×1÷4'],
       ['double 19', '19×2'],
       ['three fifths of 45', '3÷5×45'],
       ['bracket 2 plus 3 bracket times 4', '(2+3)×4'],

@@ -1,4 +1,4 @@
-import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import { appendEndings, createUnitFractions, groupForms, mergeForms } from '../lexicon/forms';
 import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 function createNumbers(): NumberTable {
@@ -70,9 +70,7 @@ function createNumbers(): NumberTable {
     denominators: mergeForms(denominators, { 2: 'halb[e|es|en|er|em]|hälfte[n]' }),
     fractions: {
       '1/2': 'halb[e|es|en|er]|hälfte',
-      ...Object.fromEntries(
-        Object.entries(denominators).map(([value, forms]) => [`1/${value}`, forms]),
-      ),
+      ...createUnitFractions(denominators),
     },
     mixedNumberJoiners: 'und|ganze [und]',
     offsetsAfter: {
@@ -114,13 +112,13 @@ function createTerms(): PatternsByFormula {
     'a÷1000×b': '{a} promille von {b}',
     'a+b': [
       `summe ${of} ${numbers} {a:expression} und {b}`,
-      '{b} mehr als {a}',
+      '{b:amount} mehr als {a}',
       '{b:percent} (aufschlag|zuschlag) auf {a}',
       `{a} mit {b:percent} ${tax}`,
     ],
     'a−b': [
       `differenz (von|aus|der) ${numbers} {a:expression} (und|minus) {b}`,
-      '{b} weniger als {a}',
+      '{b:amount} weniger als {a}',
       `{b:percent} ${discount} (auf|von|bei) {a}`,
       `{a} [mit|bei|nach|minus|abzüglich|weniger] {b:percent} ${discount}`,
       '{a} (nach abzug|mit einem rabatt) von {b}',
@@ -173,15 +171,15 @@ function createCommands(): PatternsByFormula {
       `${count} (zu|auf) {a} [noch] {b} ${onto}`,
       `${count} [noch] {b} ${onto}`,
       `${count} {a} (und|mit) {b} zusammen`,
-      `${conjugate(increase)} {a} um {b}`,
-      `${conjugate(increase)} [${it}] um {b}`,
+      `${conjugate(increase)} {a} um {b:amount}`,
+      `${conjugate(increase)} [${it}] um {b:amount}`,
       `{a} (und|mit) {b} [miteinander] ${summed}`,
       `{b} (zu|auf) {a} (${added}|${onto})`,
       `(zu|auf) {a} [noch] {b} (${added}|${onto})`,
       `[dazu] [noch] {b} (${added}|${onto})`,
-      `{a} um {b} (${final(increase)}|steiger[n]|vergrößern)`,
-      `[${it}] um {b} ${final(increase)}`,
-      `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b}`,
+      `{a} um {b:amount} (${final(increase)}|steiger[n]|vergrößern)`,
+      `[${it}] um {b:amount} ${final(increase)}`,
+      `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b:amount}`,
       '(was|wieviel) (ist|sind|macht|ergibt|gibt) {a:number} und {b:number}',
     ],
     'a−b': [
@@ -191,15 +189,23 @@ function createCommands(): PatternsByFormula {
       `${pull} {b} von {a} (ab|weg|runter)`,
       `${pull} von {a} {b} (ab|weg|runter)`,
       `${pull} [davon] [noch] {b} [davon] (ab|weg|runter)`,
-      `${conjugate(decrease)} {a} um {b}`,
-      `${conjugate(decrease)} [${it}] um {b}`,
+      `${conjugate(decrease)} {a} um {b:amount}`,
+      `${conjugate(decrease)} [${it}] um {b:amount}`,
       `{b} von {a} (${subtracted}|weg)`,
       `von {a} [noch] {b} ${subtracted}`,
       `[davon] [noch] {b} [davon] ${subtracted}`,
       '{b} abgezogen von {a}',
-      `{a} um {b} (${final(decrease)}|verringern|vermindern|gesenkt|gekürzt)`,
-      `[${it}] um {b} (${final(decrease)}|verringern|vermindern)`,
-      '{a} (verringert|vermindert|reduziert|gesenkt) um {b}',
+      `{a} um {b:amount} (${final(decrease)}|verringern|vermindern|gesenkt|gekürzt)`,
+      `[${it}] um {b:amount} (${final(decrease)}|verringern|vermindern)`,
+      '{a} (verringert|vermindert|reduziert|gesenkt) um {b:amount}',
+    ],
+    'a×(1+b)': [
+      `${conjugate(increase)} {a} um {b:fraction}`,
+      `{a} um {b:fraction} ${final(increase)}`,
+    ],
+    'a×(1−b)': [
+      `${conjugate(decrease)} {a} um {b:fraction}`,
+      `{a} um {b:fraction} ${final(decrease)}`,
     ],
     'a×b': [
       `${multiply} {a} mit {b}`,

@@ -1,4 +1,4 @@
-import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import { appendEndings, createUnitFractions, mergeForms } from '../lexicon/forms';
 import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 function createNumbers(): NumberTable {
@@ -96,12 +96,7 @@ function createNumbers(): NumberTable {
     denominators: mergeForms(appendEndings(denominators, '[s]'), { 2: 'half|halves' }),
     fractions: {
       '1/2': '[a] half|half a',
-      ...Object.fromEntries(
-        Object.entries(denominators).map(([value, forms]) => [
-          `1/${value}`,
-          `(a|an) ${groupForms(forms)}`,
-        ]),
-      ),
+      ...createUnitFractions(denominators, 'a|an'),
     },
     mixedNumberJoiners: 'and [a]',
   };
@@ -185,27 +180,39 @@ function createCommands(): PatternsByFormula {
       `add[ing] [on|in] [another] {b} [more|tip|tax|vat|gst] [(to|on) ${it}|on [top]]`,
       'to {a} add {b}',
       'tack [on] {b} [on] (to|onto) {a}',
-      `${increase} {a} by {b}`,
-      'mark {a} up [by] {b}',
-      `${increase} [${it}] by {b}`,
-      '{a} (increased|marked up) by {b}',
+      `${increase} {a} by {b:amount}`,
+      'mark {a} up [by] {b:amount}',
+      `${increase} [${it}] by {b:amount}`,
+      '{a} (increased|marked up) by {b:amount}',
       '{b} (is|gets) added to {a}',
       '{a} and {b} [are] (added [up|together]|together|combined|summed|make[s])',
       "(what is|what's|what are|how much is) {a:number} and {b:number}",
     ],
     'a−b': [
-      `${subtract} {b} [away|out] (from|off [of]|out of) {a}`,
-      `(subtract[ing]|deduct[ing]|remov(e|ing)|tak(e|ing) (away|off)|knock off) [another] {b} [(from|off) ${it}]`,
-      `(tak(e|ing)|knock) {b} (off|away) [[from|of] ${it}]`,
+      `${subtract} {b} [away|out] (from|out of) {a}`,
+      `${subtract} {b:amount} off [of] {a}`,
+      `(subtract[ing]|deduct[ing]|remov(e|ing)|tak(e|ing) (away|off)|knock off) [another] {b:amount} [(from|off) ${it}]`,
+      `(tak(e|ing)|knock) {b:amount} (off|away) [[from|of] ${it}]`,
       'subtract[ing] {a} (minus|-|by) {b}',
       `from {a} ${subtract} {b} [away]`,
-      `${decrease} {a} by {b}`,
-      'mark {a} down [by] {b}',
+      `${decrease} {a} by {b:amount}`,
+      'mark {a} down [by] {b:amount}',
       'how much (more|bigger|larger|greater) is {a} than {b}',
       'how much (less|smaller) is {b} than {a}',
-      `${decrease} [${it}] by {b}`,
-      '{a} (decreased|reduced|discounted|lowered|marked down) by {b}',
+      `${decrease} [${it}] by {b:amount}`,
+      '{a} (decreased|reduced|discounted|lowered|marked down) by {b:amount}',
       '{b} [is] (subtracted|deducted|taken [away]) from {a}',
+    ],
+    'a×(1+b)': [
+      `${increase} {a} by {b:fraction}`,
+      `${increase} [${it}] by {b:fraction}`,
+      '{a} increased by {b:fraction}',
+    ],
+    'a×(1−b)': [
+      `${decrease} {a} by {b:fraction}`,
+      `${decrease} [${it}] by {b:fraction}`,
+      '{a} (decreased|reduced) by {b:fraction}',
+      '(take|knock) {b:fraction} off',
     ],
     'a×b': [
       `${multiply} {a} (by|with) {b}`,
@@ -313,7 +320,7 @@ export function createEnglishTable(region: string): WordTable {
       '(work[ing]|figur(e|ing)) [this|it] out|figure',
       `${answer} [to|of|for|is]`,
       '[the|this|that|a] [following] [simple|quick] [math[s]] (equation|problem|question|calculation|expression|math[s]) [of|for|on]',
-      'this [one|sum]|the following|solve (this|it)|do [the|some] math[s]|crunch|(what|which) (number|figure|amount)',
+      'this [one|sum]|the following|solve (this|it)|do [the|some] math[s]|crunch|(what|which) (number|figure|amount) [is]',
       '[all] right|yo|oh|ah|yeah|yes|listen|look|wait|hang on|actually|anyway|also|by the way|real quick|mate|buddy|good (morning|afternoon|evening)',
       'siri|google|alexa|computer|assistant|one more [thing]|another one|(i have|got) (a question|one) [for you]|remember|happen to know',
       '[do] (you|i|we) (get|have|end up with) [left] (when|if|for|from|after|by)',

@@ -49,16 +49,14 @@ function createTerms(): PatternsByFormula {
     '3√a': '{a} の (立方根|りっぽうこん)|立方根 [の] {a}',
     'b√a': `{a} の {b} ${power}(根|こん)|{b:number} ${power}根 [の] {a}`,
     'a%': '{a} (パーセント|パー|ぱーせんと)',
-    'a÷10': `{a:number} ${tenth}`,
-    'a÷10+b÷100': `{a:number} ${tenth} {b:number} (分|ぶ)`,
+    '(a×10)%': `{a:number} ${tenth}`,
+    '(a×10+b)%': `{a:number} ${tenth} {b:number} (分|ぶ)`,
     'a×b': [
       '{a} の [うち[の]] {b:percent}',
       '{a} の [うち[の]] {b:fraction}',
       '{a} の {b} (倍|ばい)',
       '{a} と {b} [と] の 積',
     ],
-    'a×b÷10': `{a} の {b:number} ${tenth}`,
-    'a×(b÷10+c÷100)': `{a} の {b:number} ${tenth} {c:number} (分|ぶ)`,
     'a−b': [
       `{a} ${of} {b:percent} ${off}`,
       '{a} (の|から) {b:number} (引き|引|オフ|値引き)',
@@ -70,8 +68,6 @@ function createTerms(): PatternsByFormula {
       '{a} より {b} (多い|大きい) [数]',
       '{a} [の|に] [消費]税 {b:percent} (込み|込)',
     ],
-    'a−(b×10)%': `{a} ${of} {b:number} ${tenth} (${off}|引き)`,
-    'a+(b×10)%': `{a} の {b:number} ${tenth} ${more}`,
     '|a−b|': '{a} と {b} [と] の (差|差額|違い)',
     'a÷b': '{a} と {b} [と] の 商',
     a: [
@@ -109,7 +105,7 @@ function createCommands(): PatternsByFormula {
     'a+b': [
       `{a} (に|と|へ) {b} [を] ${add}`,
       `{a} を {b} (に|と) ${add}`,
-      `{a} を {b} ${su('増や')}`,
+      `{a} を {b:amount} ${su('増や')}`,
       `[に] {b} を ${add}`,
       '{b} (足|た)(して|したら)|{b} プラスして',
       `{a} を {b:percent} ${suru('アップ|値上げ|増しに')}`,
@@ -117,10 +113,10 @@ function createCommands(): PatternsByFormula {
     'a−b': [
       `{a} (から|より) {b} [を] ${subtract}`,
       `{b} を {a} から ${subtract}`,
-      `{a} を {b} ${su('減ら')}`,
+      `{a} を {b:amount} ${su('減ら')}`,
       `[から] {b} を ${subtract}`,
       '{b} (引|ひ)(いて|いたら)|{b} マイナスして',
-      `{a} を {b:percent} ${suru('割引|値引き|値下げ|オフ[に]|引きに')}`,
+      `{a} を {b:percent} ${suru('割引|値引き|値下げ|オフ[に]|引き[に]|引[に]')}`,
     ],
     'a×b': [
       `{a} (に|と) {b} [を] ${multiply}`,
@@ -141,7 +137,6 @@ function createCommands(): PatternsByFormula {
     ],
     a: [`{a:sum} [を] [全部] ${add}`, `{a:product} [を] [全部] ${multiply}`],
     'a^b': [`{a} を {b} 乗 [${make}]`, `{b} 乗 [${make}]`],
-    'a−(b×10)%': `{a} (を|から) {b:number} 割 (引き|引)${make}`,
     'a×2': [`{a} を 倍 ${make}`, `倍 ${make}`],
   };
 }

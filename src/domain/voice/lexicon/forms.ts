@@ -71,3 +71,13 @@ export function mergeForms(...tables: readonly FormsByValue[]): FormsByValue {
   }
   return merged;
 }
+
+/** Turns denominators into fractions with numerator 1: `{ 3: 'tiers' }` gives `{ '1/3': 'tiers' }`. */
+export function createUnitFractions(denominators: FormsByValue, article: Forms = ''): FormsByValue {
+  return Object.fromEntries(
+    Object.entries(denominators).map(([value, forms]) => [
+      `1/${value}`,
+      `${groupForms(article)} ${groupForms(forms)}`,
+    ]),
+  );
+}

@@ -1,7 +1,7 @@
 import type { NumberWord } from '../numbers/numberWords';
 import type { Forms } from '../wordTable';
 import { foldLetters } from './foldText';
-import { expandForms } from './forms';
+import { expandForms, listAlternatives } from './forms';
 
 /** Every meaning of one folded spelling. */
 export interface LexiconEntry {
@@ -55,7 +55,9 @@ export class Lexicon {
 
   /** Adds each spelling of `forms`, and returns their entries. */
   addForms(forms: Forms | undefined): LexiconEntry[] {
-    return expandForms(forms).flatMap((spelling) => this.addSpelling(spelling) ?? []);
+    return listAlternatives(forms)
+      .flatMap((source) => this.expandFolded(source))
+      .flatMap((spelling) => this.addSpelling(spelling) ?? []);
   }
 
   addElement(source: string): PatternElement {
@@ -63,7 +65,7 @@ export class Lexicon {
     if (existingElement !== undefined) return existingElement;
     const id = this.elements.size;
     let isOptional = false;
-    for (const spelling of expandForms(source)) {
+    for (const spelling of this.expandFolded(source)) {
       const isMinusSign = spelling === '-' && MINUS_SIGN_ALTERNATIVE.test(source);
       const entry = isMinusSign ? this.addKey(spelling) : this.addSpelling(spelling);
       if (entry === null) {
@@ -78,9 +80,15 @@ export class Lexicon {
     return element;
   }
 
+  /** Folds once before expanding. One character is literal, since it may fold to a parenthesis. */
+  private expandFolded(source: string): string[] {
+    const folded = foldLetters(source, this.keepsDiacritics);
+    return source.length === 1 ? [folded] : expandForms(folded);
+  }
+
   /** Returns null for an empty spelling. */
   private addSpelling(spelling: string): LexiconEntry | null {
-    const folded = foldLetters(spelling, this.keepsDiacritics).trim();
+    const folded = spelling.trim();
     const key = folded.replace(/[ '.-]/g, '');
     if (key === '') return null;
     const entry = this.addKey(key);

@@ -46,12 +46,17 @@ function isOperator(formula: string): formula is Operator {
 }
 
 function fitsSlot({ kind }: Candidate, type: SlotType): boolean {
+  if (type === 'amount') return kind !== 'ordinal' && kind !== 'fraction';
   return type === 'operand' || type in CHAIN_RULES ? kind !== 'ordinal' : kind === type;
 }
 
-function getResultKind(formula: string, firstValue: Candidate | undefined): CandidateKind {
+function getResultKind(
+  formula: string,
+  result: Expression,
+  firstValue: Candidate | undefined,
+): CandidateKind {
   if (formula === 'a') return firstValue?.kind ?? 'compound';
-  return formula === 'a%' ? 'percent' : 'compound';
+  return result.precedence === PRECEDENCE.percent ? 'percent' : 'compound';
 }
 
 /** Parses operands (numbers, groups and terms) and fills the slots of patterns with them. */
@@ -179,7 +184,7 @@ export class OperandParser {
       const expression = applyFormula(formula, bindings);
       const cost =
         partial.cost + COSTS.phrase + expression.addedParenthesisCount * COSTS.parenthesis;
-      const kind = getResultKind(formula, partial.slotValues[0]);
+      const kind = getResultKind(formula, expression, partial.slotValues[0]);
       onMatch({ expression, kind, end: start, cost, endsWithSlot });
     }
     this.matchWords(node, start, partial, onMatch);
