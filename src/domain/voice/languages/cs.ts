@@ -1,4 +1,4 @@
-import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
+import { appendEndings, createUnitFractions, groupForms, mergeForms } from '../lexicon/forms';
 import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 /** Cardinals that decline like deset, deseti. They are also ordinal and denominator stems. */
@@ -103,12 +103,7 @@ function createNumbers(): NumberTable {
     1e5: 'stotisíc',
     1e6: 'miliont',
   };
-  const unitFractions = Object.fromEntries(
-    Object.entries(appendEndings(denominatorStems, 'in(a|u|y|ou)')).map(([value, forms]) => [
-      `1/${value}`,
-      forms,
-    ]),
-  );
+  const unitFractions = createUnitFractions(appendEndings(denominatorStems, 'in(a|u|y|ou)'));
   const whole = 'cel(á|é|ých|ou|ými|ý)';
   return {
     cardinals: createCardinals(),
@@ -140,11 +135,6 @@ function createNumbers(): NumberTable {
   };
 }
 
-/** Excludes a fraction as `{b}`: "o třetinu" can mean 1/3 or a third of `{a}`. */
-function restrictAmount(pattern: string): string[] {
-  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
-}
-
 function createTerms(): PatternsByFormula {
   const raised = '[umocněn(o|é|á|ý)|umocni[t|te]] na';
   const root = 'odmocnin(a|u|y|ou)';
@@ -174,13 +164,13 @@ function createTerms(): PatternsByFormula {
       `{b:number} -násob(ek|ku) ${from} {a}`,
     ],
     'a+b': [
-      ...restrictAmount('o {b} víc[e] než {a}'),
+      'o {b:amount} víc[e] než {a}',
       `{a} (s|se|plus) ${surcharge} {b:percent}`,
       `{a} (s|se|plus) {b:percent} (${surcharge}|navíc)`,
     ],
     'a−b': [
       'rozdíl[u] {a:expression} a {b}',
-      ...restrictAmount('o {b} (méně|míň) než {a}'),
+      'o {b:amount} (méně|míň) než {a}',
       `{a} (se|po|minus) ${discount} {b:percent}`,
       `{a} (s|se|po|minus) {b:percent} ${discount}`,
       `${discount} {b:percent} (z|ze|na) {a}`,
@@ -270,8 +260,8 @@ function createCommands(): PatternsByFormula {
       `${combine} {a} (s|se) {b}`,
       '{a} a {b} (dohromady|celkem)',
       '{a:number} a {b:number}',
-      ...restrictAmount(`${increase} {a} o {b}`),
-      ...restrictAmount(`${increase} [${RESULT}] o {b}`),
+      `${increase} {a} o {b:amount}`,
+      `${increase} [${RESULT}] o {b:amount}`,
     ],
     'a−b': [
       `${subtract} {b} (od|z|ze) {a}`,
@@ -281,8 +271,8 @@ function createCommands(): PatternsByFormula {
       `${subtract} ${fromResult} [ještě] {b}`,
       `${fromResult} ${subtract} [ještě] {b}`,
       `${subtract} {b} ${fromResult}`,
-      ...restrictAmount(`${decrease} {a} o {b}`),
-      ...restrictAmount(`${decrease} [${RESULT}] o {b}`),
+      `${decrease} {a} o {b:amount}`,
+      `${decrease} [${RESULT}] o {b:amount}`,
       'o kolik je {a} (víc[e]|větší) než {b}',
       'o kolik je {b} (méně|míň|menší) než {a}',
     ],

@@ -1,4 +1,4 @@
-import { appendEndings, mergeForms } from '../lexicon/forms';
+import { appendEndings, createUnitFractions, mergeForms } from '../lexicon/forms';
 import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 /** Cardinals that are also the stems of their ordinals and denominators: pet, peti, petina. */
@@ -41,9 +41,7 @@ function createNumbers(): NumberTable {
     1000: 'tisućin(a|e|u)|tisućink(a|e|u|i)',
     1e6: 'milijuntin(a|e|u)|milijuntink(a|e|u|i)',
   });
-  const unitFractions = Object.fromEntries(
-    Object.entries(denominators).map(([value, forms]) => [`1/${value}`, forms]),
-  );
+  const unitFractions = createUnitFractions(denominators);
   const hundredStems = {
     200: 'dvje|dve|dvije',
     300: 'tri',
@@ -95,11 +93,6 @@ function createNumbers(): NumberTable {
   };
 }
 
-/** Excludes a fraction as `{b}`: "za trećinu" can mean 1/3 or a third of `{a}`. */
-function restrictAmount(pattern: string): string[] {
-  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
-}
-
 function createTerms(): PatternsByFormula {
   const raised = '[[po]dignut[o|a]|potenciran[o]] na';
   const root = 'kor(ije|je|e)n[a|u|om]';
@@ -127,13 +120,13 @@ function createTerms(): PatternsByFormula {
       '{b:number} (puta|-put) više (od|nego) {a}',
     ],
     'a+b': [
-      ...restrictAmount('[za] {b} više (od|nego) {a}'),
+      '[za] {b:amount} više (od|nego) {a}',
       `{a} (s|sa|uz|plus) ${surcharge} [od] {b:percent}`,
       `{a} (s|sa|uz|plus) {b:percent} ${surcharge}`,
     ],
     'a−b': [
       'razlik(a|u|e) [od] {a:expression} i {b}',
-      ...restrictAmount('[za] {b} manje (od|nego) {a}'),
+      '[za] {b:amount} manje (od|nego) {a}',
       `{a} (s|sa|uz|nakon|minus) ${discount} [od] {b:percent}`,
       `{a} (s|sa|uz|nakon|minus) {b:percent} ${discount}`,
       `${discount} [od] {b:percent} (na|od) {a}`,
@@ -193,8 +186,8 @@ function createCommands(): PatternsByFormula {
       `${add} {b} ${toResult}`,
       `${combine} {a} (s|sa) {b}`,
       '{a} i {b} (zajedno|ukupno)',
-      ...restrictAmount(`${increase} {a} za {b}`),
-      ...restrictAmount(`${increase} [${result}] za {b}`),
+      `${increase} {a} za {b:amount}`,
+      `${increase} [${result}] za {b:amount}`,
       'koliko (je|su|iznosi) {a:number} i {b:number}',
     ],
     'a−b': [
@@ -205,8 +198,8 @@ function createCommands(): PatternsByFormula {
       `${subtract} ${fromResult} [još] {b}`,
       `${fromResult} ${subtract} [još] {b}`,
       `${subtract} {b} ${fromResult}`,
-      ...restrictAmount(`${decrease} {a} za {b}`),
-      ...restrictAmount(`${decrease} [${result}] za {b}`),
+      `${decrease} {a} za {b:amount}`,
+      `${decrease} [${result}] za {b:amount}`,
       'za koliko je {a} (veće|veći|više) od {b}',
       'za koliko je {b} (manje|manji) od {a}',
     ],

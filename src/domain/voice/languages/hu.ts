@@ -1,4 +1,4 @@
-import { groupForms, mergeForms } from '../lexicon/forms';
+import { createUnitFractions, groupForms, mergeForms } from '../lexicon/forms';
 import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 // Case endings. Diacritics are folded, so -hoz also matches -höz.
@@ -57,9 +57,7 @@ function createNumbers(): NumberTable {
     1000: 'ezred',
     1e6: 'milliomod',
   };
-  const unitFractions = Object.fromEntries(
-    Object.entries(denominators).map(([value, forms]) => [`1/${value}`, forms]),
-  );
+  const unitFractions = createUnitFractions(denominators);
   return {
     cardinals: mergeForms(addCompounds(units), {
       0: 'nulla|zéró',

@@ -116,11 +116,6 @@ function createNumbers(): NumberTable {
   };
 }
 
-/** Excludes a fraction as `{b}`: "o jedną trzecią" can mean 1/3 or a third of `{a}`. */
-function restrictAmount(pattern: string): string[] {
-  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
-}
-
 function createTerms(): PatternsByFormula {
   const raised = '[podniesion(e|y|a)|podnieś[ć]] do';
   const root = 'pierwiast(ek|ka|kiem)';
@@ -168,15 +163,15 @@ function createTerms(): PatternsByFormula {
       `{b:number} -krotność {a}`,
     ],
     'a+b': [
-      ...restrictAmount('o {b} więcej (niż|od) {a}'),
-      ...restrictAmount('{b} więcej (niż|od) {a}'),
+      'o {b:amount} więcej (niż|od) {a}',
+      '{b:amount} więcej (niż|od) {a}',
       `{a} (z|plus) ${surcharge} {b:percent}`,
       `{a} (z|plus) {b:percent} ${surcharge}`,
     ],
     'a−b': [
       'różnic(a|ę|y) {a:expression} (i|oraz) {b}',
-      ...restrictAmount('o {b} mniej (niż|od) {a}'),
-      ...restrictAmount('{b} mniej (niż|od) {a}'),
+      'o {b:amount} mniej (niż|od) {a}',
+      '{b:amount} mniej (niż|od) {a}',
       `{a} (z|ze|po|minus) ${discount} [o] {b:percent}`,
       `{a} (z|ze|po|minus) {b:percent} ${discount}`,
       `${discount} [o] {b:percent} (od|z|ze|na) {a}`,
@@ -234,8 +229,8 @@ function createCommands(): PatternsByFormula {
       `${add} {b} ${toResult}`,
       `${combine} {a} (z|ze) {b}`,
       '{a} i {b} (razem|w sumie|łącznie)',
-      ...restrictAmount(`${increase} {a} o {b}`),
-      ...restrictAmount(`${increase} [${result}] o {b}`),
+      `${increase} {a} o {b:amount}`,
+      `${increase} [${result}] o {b:amount}`,
       'ile (to [jest]|jest|będzie) {a:number} i {b:number}',
     ],
     'a−b': [
@@ -246,8 +241,8 @@ function createCommands(): PatternsByFormula {
       `${subtract} ${fromResult} [jeszcze] {b}`,
       `${fromResult} ${subtract} [jeszcze] {b}`,
       `${subtract} {b} ${fromResult}`,
-      ...restrictAmount(`${decrease} {a} o {b}`),
-      ...restrictAmount(`${decrease} [${result}] o {b}`),
+      `${decrease} {a} o {b:amount}`,
+      `${decrease} [${result}] o {b:amount}`,
       'o ile {a} jest (większe|więcej) (od|niż) {b}',
       'o ile {b} jest (mniejsze|mniej) (od|niż) {a}',
     ],

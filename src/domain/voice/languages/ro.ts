@@ -116,11 +116,6 @@ function allowPreposition(nouns: FormsByValue): FormsByValue {
   );
 }
 
-/** Excludes a fraction as `{b}`: "cu o treime" can mean 1/3 or a third of `{a}`. */
-function restrictAmount(pattern: string): string[] {
-  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
-}
-
 function createTerms(): PatternsByFormula {
   const raised = '[ridicat[ă|e]] la';
   const root = '(radical[ul]|rădăcin(a|ii))';
@@ -157,7 +152,7 @@ function createTerms(): PatternsByFormula {
       'de {a:number} [de] ori [câte] {b}',
     ],
     'a+b': [
-      ...restrictAmount(`[cu] {b} mai (mult|mare) ${than} {a}`),
+      `[cu] {b:amount} mai (mult|mare) ${than} {a}`,
       `(suma|adun(area|ării)) ${between} {a} cu {b}`,
       `{a} (cu|plus) ${surcharge} [de] {b:percent}`,
       `{a} (cu|plus) {b:percent} (${surcharge}|în plus)`,
@@ -165,7 +160,7 @@ function createTerms(): PatternsByFormula {
     'a−b': [
       `diferenț(a|ei) [lui|numerelor] {a:expression} și {b}`,
       'scăder(ea|ii) [lui] {b} din {a}',
-      ...restrictAmount(`[cu] {b} mai (puțin|mic) ${than} {a}`),
+      `[cu] {b:amount} mai (puțin|mic) ${than} {a}`,
       `{a} (cu|după|minus) ${discount} [de] {b:percent}`,
       `{a} (cu|după|minus) {b:percent} ${discount}`,
       `${discount} [de] {b:percent} (din|la|pe|de la|pentru) {a}`,
@@ -223,8 +218,8 @@ function createCommands(): PatternsByFormula {
       `${combine} [${result}] cu {b}`,
       '{a} și [cu] {b} (împreună|în total|adunate|fac)',
       '{a} și cu {b}',
-      ...restrictAmount(`${increase} {a} cu {b}`),
-      ...restrictAmount(`${increase} [${result}] cu {b}`),
+      `${increase} {a} cu {b:amount}`,
+      `${increase} [${result}] cu {b:amount}`,
       'cât (face|fac|e|este) {a:number} și [cu] {b:number}',
     ],
     'a−b': [
@@ -235,8 +230,8 @@ function createCommands(): PatternsByFormula {
       '(ia|scoate) {b:number} din {a}',
       `${subtract} ${fromResult} {b}`,
       `${subtract} {b} ${fromResult}`,
-      ...restrictAmount(`(${decrease}|${subtract}) {a} cu {b}`),
-      ...restrictAmount(`(${decrease}|scăzut) [${result}] cu {b}`),
+      `(${decrease}|${subtract}) {a} cu {b:amount}`,
+      `(${decrease}|scăzut) [${result}] cu {b:amount}`,
       'cu cât (e|este) {a} mai mare (decât|ca) {b}',
       'cu cât (e|este) {b} mai mic (decât|ca) {a}',
     ],

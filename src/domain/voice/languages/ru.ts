@@ -135,11 +135,6 @@ function createNumbers(): NumberTable {
   };
 }
 
-/** Excludes a fraction as `{b}`: "на треть" can mean 1/3 or a third of `{a}`. */
-function restrictAmount(pattern: string): string[] {
-  return ['{b:number}', '{b:percent}'].map((slot) => pattern.replace('{b}', slot));
-}
-
 function createTerms(): PatternsByFormula {
   const raised = '[возвести|возведи[те]|возведённ(ое|ый|ая|ые)] (в|во)';
   const power = 'степен(ь|и)';
@@ -183,14 +178,14 @@ function createTerms(): PatternsByFormula {
       `(в|во) {b:number} ${times} больше [чем] {a}`,
     ],
     'a+b': [
-      ...restrictAmount('на {b} больше [чем] {a}'),
+      'на {b:amount} больше [чем] {a}',
       `{a} (с|плюс) ${surcharge} [в] {b:percent}`,
       `{a} (с|плюс) {b:percent} (${surcharge}|сверху)`,
       `(наценка|надбавка) [в] {b:percent} (на|к) {a}`,
     ],
     'a−b': [
       'разност(ь|и|ью) {a:expression} и {b}',
-      ...restrictAmount('на {b} меньше [чем] {a}'),
+      'на {b:amount} меньше [чем] {a}',
       `{a} (со|с учётом|минус|после|за вычетом) ${discount} [в] {b:percent}`,
       `{a} (с|минус) {b:percent} ${discount}`,
       `${discount} [в] {b:percent} (от|с|со|на) {a}`,
@@ -262,8 +257,8 @@ function createCommands(): PatternsByFormula {
       `${combine} [${result}] (с|со) {b}`,
       `{a} и {b} (${combine}|вместе|в сумме)`,
       `(накинь[те]|накинуть) {b} (на|к) {a}`,
-      ...restrictAmount(`${increase} {a} на {b}`),
-      ...restrictAmount(`${increase} [${result}] на {b}`),
+      `${increase} {a} на {b:amount}`,
+      `${increase} [${result}] на {b:amount}`,
       'сколько будет {a:number} и {b:number}',
       '{a:number} да {b:number}',
     ],
@@ -276,8 +271,8 @@ function createCommands(): PatternsByFormula {
       `${fromResult} ${subtract} [ещё] {b}`,
       `${subtract} {b} ${fromResult}`,
       `(скинь[те]|скинуть) {b} (с|со|от) {a}`,
-      ...restrictAmount(`${decrease} {a} на {b}`),
-      ...restrictAmount(`${decrease} [${result}] на {b}`),
+      `${decrease} {a} на {b:amount}`,
+      `${decrease} [${result}] на {b:amount}`,
       'на сколько {a} больше [чем] {b}',
       'на сколько {b} меньше [чем] {a}',
     ],
