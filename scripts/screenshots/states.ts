@@ -115,7 +115,7 @@ export const SCREEN_STATES: Readonly<Record<string, ScreenState>> = {
     'everyday',
     tapLocator(({ page }) => page.getByText(/488.095/)),
   ),
-  'calculator-cleared': defineState('everyday', clearField),
+  'calculator-cleared': defineState('empty', pasteText('12+34'), clearField),
   'calculator-approximate': defineState('empty', pasteText('100/3')),
   'calculator-61-digits': defineState('empty', pasteText('2^200')),
   'calculator-100000-digits': defineState('empty', pasteText('2^332192'), waitForText('…')),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/spacing';
-import { FONT_FAMILY, MAX_CONTROL_FONT_SCALE } from '../constants/typography';
+import { FONT_FAMILY, MAX_COMPACT_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { Icon } from './Icon';
@@ -34,7 +34,7 @@ export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): 
         autoCorrect={false}
         returnKeyType="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         placeholderTextColor={colors.mutedText}
         cursorColor={colors.accent}
         style={styles.input}

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/spacing';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/typography';
 import { useRouteActions } from '../../hooks/useRouteActions';
 import { useSetting } from '../../hooks/useStoredState';
 import type { RecognitionOutcome } from '../../services/speech';
@@ -62,7 +63,12 @@ export function ListeningSheet(): ReactNode {
         isListening={phase === 'listening'}
         onPress={finishListening}
       />
-      <Text variant="secondaryLabel" color="secondaryText" isCentered>
+      <Text
+        variant="secondaryLabel"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        isCentered
+      >
         {t(`voice.${phase}`)}
       </Text>
       <Button label={t('common.cancel')} onPress={closeRoute} style={styles.cancelButton} />

@@ -18,6 +18,16 @@ const MAX_PRESS_DURATION_MS = 10_000;
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 70;
 
+function createRepeater(): { start: (action: () => void) => void; stop: () => void } {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  return {
+    start(action) {
+      timer = setInterval(action, REPEAT_INTERVAL_MS);
+    },
+    stop: () => clearInterval(timer),
+  };
+}
+
 /**
  * Each key has its own native gesture. React Native's responder serves one finger at a time, so it
  * would drop a key that goes down before the previous one is released. The key also dips on the UI
@@ -29,18 +39,9 @@ export function useKeyGesture({
   onPress,
   onRepeat,
 }: KeyGestureOptions): ComposedGesture {
-  const [isHeld, setIsHeld] = useState(false);
-
-  useEffect(() => {
-    if (!isHeld || onRepeat === undefined) return;
-    const timer = setInterval(onRepeat, REPEAT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isHeld, onRepeat]);
-
-  function startRepeating(): void {
-    onPress();
-    setIsHeld(true);
-  }
+  const [repeater] = useState(createRepeater);
+  const stopRepeating = repeater.stop;
+  useEffect(() => stopRepeating, [stopRepeating]);
 
   const tapGesture = Gesture.Tap()
     .withTestId(`${testId}-tap`)
@@ -50,10 +51,14 @@ export function useKeyGesture({
     .onFinalize(() => pressProgress.set(withTiming(0, { duration: DURATION_MS.fast })));
   if (onRepeat === undefined) return Gesture.Race(tapGesture);
 
+  const startRepeating = (): void => {
+    onPress();
+    repeater.start(onRepeat);
+  };
   const holdGesture = Gesture.LongPress()
     .withTestId(`${testId}-hold`)
     .minDuration(REPEAT_DELAY_MS)
     .onStart(() => scheduleOnRN(startRepeating))
-    .onFinalize(() => scheduleOnRN(setIsHeld, false));
+    .onFinalize(() => scheduleOnRN(stopRepeating));
   return Gesture.Race(holdGesture, tapGesture);
 }
