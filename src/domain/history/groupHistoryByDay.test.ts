@@ -20,8 +20,16 @@ describe('groupHistoryByDay', () => {
     ]);
   });
 
-  it('gives every item a unique key', () => {
-    const items = groupHistoryByDay(createRecords(5000));
+  it('starts a group for a later day that follows an earlier one', () => {
+    const dates = [new Date(2026, 2, 1), new Date(2030, 0, 1)];
+    const records = dates.map((date, index) =>
+      createRecord(index, { createdAt: date.toISOString() }),
+    );
+    expect(groupHistoryByDay(records).flatMap((item) => item.date ?? [])).toEqual(dates);
+  });
+
+  it('gives every item a unique key, also when a day occurs twice', () => {
+    const items = groupHistoryByDay([...createRecords(5000), createRecord(5000)]);
     expect(new Set(items.map(({ key }) => key)).size).toBe(items.length);
   });
 

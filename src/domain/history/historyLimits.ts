@@ -3,8 +3,8 @@ import type { HistoryRecord } from './historyRecord';
 export const MAX_RECORD_COUNT = 10_000;
 export const MAX_HISTORY_BYTES = 16 * 1024 * 1024;
 
-/** Upper bound of the JSON keys, two UUIDs, the timestamp, the screen name and the tag. */
-const MAX_METADATA_BYTES = 600;
+/** Upper bound of the JSON keys, two UUIDs, two timestamps, the screen name and the tag. */
+const MAX_METADATA_BYTES = 650;
 /** The operators −, × and √ take up to 3 bytes in UTF-8; a result is ASCII. */
 const MAX_BYTES_PER_EXPRESSION_CHARACTER = 3;
 

@@ -14,8 +14,22 @@ export interface HistoryRecord {
   readonly result: string;
   readonly isApproximate: boolean;
   readonly tag: string | null;
-  /** The sort key of the history, which is in descending order. */
+  /** The device time when the record was saved. */
   readonly createdAt: string;
+  /** Replaces `createdAt` as the sort key when the clock was not past the preceding record. */
+  readonly sortTimestamp?: string;
+}
+
+/** The history is in descending order of this key, which is the order of saving. */
+export function getSortKey(record: HistoryRecord): string {
+  return record.sortTimestamp ?? record.createdAt;
+}
+
+/** Returns `record` with a sort key above that of `newestRecord`. */
+export function orderAfter(record: HistoryRecord, newestRecord?: HistoryRecord): HistoryRecord {
+  if (!newestRecord || getSortKey(record) > getSortKey(newestRecord)) return record;
+  const sortTimestamp = new Date(Date.parse(getSortKey(newestRecord)) + 1).toISOString();
+  return { ...record, sortTimestamp };
 }
 
 function isNullableString(value: unknown): boolean {
@@ -35,6 +49,7 @@ export function isHistoryRecord(value: unknown): value is HistoryRecord {
     isDecimal(record.result) &&
     typeof record.isApproximate === 'boolean' &&
     isNullableString(record.tag) &&
-    isTimestamp(record.createdAt)
+    isTimestamp(record.createdAt) &&
+    (record.sortTimestamp === undefined || isTimestamp(record.sortTimestamp))
   );
 }

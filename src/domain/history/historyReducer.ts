@@ -1,7 +1,13 @@
 import { countCodePoints, hasId, updateById } from '../entities';
 import { enforceHistoryLimits } from './historyLimits';
-import { isHistoryRecord, MAX_TAG_LENGTH, type HistoryRecord } from './historyRecord';
-import { mergeHistory, repairHistory } from './historyRecovery';
+import {
+  getSortKey,
+  isHistoryRecord,
+  MAX_TAG_LENGTH,
+  orderAfter,
+  type HistoryRecord,
+} from './historyRecord';
+import { repairHistory } from './historyRecovery';
 
 export type HistoryAction =
   | { type: 'add'; record: HistoryRecord }
@@ -23,21 +29,32 @@ function addRecord(
   record: HistoryRecord,
 ): readonly HistoryRecord[] {
   if (!isHistoryRecord(record) || hasId(records, record.id)) return records;
+  const [newestRecord] = records;
+  if (newestRecord && isSameCalculation(newestRecord, record)) return records;
+  return enforceHistoryLimits([orderAfter(record, newestRecord)].concat(records));
+}
 
-  // Distinct timestamps determine the position of a restored record, so a tie advances by 1 ms.
-  let { createdAt } = record;
-  let index = records.findIndex((otherRecord) => otherRecord.createdAt <= createdAt);
-  if (index === -1) index = records.length;
-  while (records[index]?.createdAt === createdAt) {
-    createdAt = new Date(Date.parse(createdAt) + 1).toISOString();
-    if (records[index - 1]?.createdAt === createdAt) index -= 1;
+/** Returns each missing record of `deletedRecords` to its position, in linear time. */
+function restoreRecords(
+  records: readonly HistoryRecord[],
+  deletedRecords: readonly HistoryRecord[],
+): readonly HistoryRecord[] {
+  const existingIds = new Set(records.map(({ id }) => id));
+  const missingRecords = repairHistory(deletedRecords).filter(({ id }) => !existingIds.has(id));
+  if (missingRecords.length === 0) return records;
+
+  const mergedRecords: HistoryRecord[] = [];
+  let missingIndex = 0;
+  for (const record of records) {
+    let missingRecord = missingRecords[missingIndex];
+    while (missingRecord && getSortKey(missingRecord) > getSortKey(record)) {
+      mergedRecords.push(missingRecord);
+      missingIndex += 1;
+      missingRecord = missingRecords[missingIndex];
+    }
+    mergedRecords.push(record);
   }
-
-  const previousRecord = records[index];
-  if (previousRecord && isSameCalculation(previousRecord, record)) return records;
-  return enforceHistoryLimits(
-    records.slice(0, index).concat({ ...record, createdAt }, records.slice(index)),
-  );
+  return enforceHistoryLimits(mergedRecords.concat(missingRecords.slice(missingIndex)));
 }
 
 export function reduceHistory(
@@ -50,7 +67,7 @@ export function reduceHistory(
     case 'delete':
       return hasId(records, action.id) ? records.filter(({ id }) => id !== action.id) : records;
     case 'restore':
-      return mergeHistory(repairHistory(action.records), records);
+      return restoreRecords(records, action.records);
     case 'setTag': {
       const tag = action.tag.trim();
       if (countCodePoints(tag) > MAX_TAG_LENGTH) return records;

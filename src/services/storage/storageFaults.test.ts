@@ -71,6 +71,12 @@ describe('a failed read', () => {
     expect(await readHistory()).toEqual(createRecords(4));
   });
 
+  it('keeps a record dated before a full stored history', async () => {
+    const stores = await launchWithRejectedReads(true, createRecords(10_000));
+    await saveRecord(stores, -1);
+    expect((await recoverStorage(stores)).history[0]).toMatchObject(createRecord(-1));
+  });
+
   it('keeps the whole history when only one part is unreadable', async () => {
     const stores = await launchWithRejectedReads(
       (key) => key === 'history.part.2',
@@ -137,10 +143,11 @@ describe('a failed read', () => {
   );
 
   it('does not overwrite a later format version', async () => {
-    await storage.setItem('history', '{"version":2}');
+    const entries = { history: '{"version":2}', 'history.part.1': '{"records":[]}' };
+    storage = createInMemoryStorage(entries);
     const stores = await launchStores(storage);
     await saveRecord(stores, 0);
-    expect(storage.getEntries()).toEqual({ history: '{"version":2}' });
+    expect(storage.getEntries()).toEqual(entries);
     expect(stores.notice.getState()).toBe('readFailed');
   });
 });
