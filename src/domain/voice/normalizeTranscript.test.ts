@@ -15,6 +15,7 @@ describe('precedence and parentheses', () => {
   testReadings([
     ['74 point 5 times 4 plus 37', '74.5×4+37'],
     ['square root of 9 plus 7', '√9+7'],
+    ['add a third to 2', '2+1÷3'],
     ['half of 10 squared', '1÷2×10^2'],
     ['12 divided by two thirds', '12÷(2÷3)'],
     ['the sum of 4 and 6 times 2', '(4+6)×2'],
@@ -65,6 +66,7 @@ describe('refusals', () => {
     'subtract 5 from 3 times 4',
     '100 plus 10 percent times 2',
     '2 to the power of 3 squared',
+    'add a third to 90',
     '25 300',
     '1/2 3/4',
     '3 point 5 point 2',

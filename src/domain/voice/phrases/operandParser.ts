@@ -5,7 +5,7 @@ import type { SlotType } from '../wordTable';
 import { COSTS, CandidateSet } from './candidates';
 import type { Candidate, CandidateKind } from './candidates';
 import { PRECEDENCE, appendOperand, applyFormula, parenthesize } from './expression';
-import type { Expression, Operator } from './expression';
+import type { Bindings, Expression, Operator } from './expression';
 import type { PatternNode } from './patternTree';
 import type { PhraseMatcher } from './phraseMatcher';
 
@@ -57,6 +57,12 @@ function getResultKind(
 ): CandidateKind {
   if (formula === 'a') return firstValue?.kind ?? 'compound';
   return result.precedence === PRECEDENCE.percent ? 'percent' : 'compound';
+}
+
+/** Tells whether the fraction `b` may be a share of `a`: "add a third to 90" can mean 120. */
+function mayMeanShare(formula: string, { a, b }: Bindings): boolean {
+  if (formula !== 'a+b' && formula !== 'a−b') return false;
+  return /^\d{2,}$/.test(a?.text ?? '') && b?.precedence === PRECEDENCE.product;
 }
 
 /** Parses operands (numbers, groups and terms) and fills the slots of patterns with them. */
@@ -181,6 +187,8 @@ export class OperandParser {
       variables.forEach((variable, index) => {
         bindings[variable] = partial.slotValues[index]?.expression;
       });
+      const isFraction = partial.slotValues[variables.indexOf('b')]?.kind === 'fraction';
+      if (isFraction && mayMeanShare(formula, bindings)) continue;
       const expression = applyFormula(formula, bindings);
       const cost =
         partial.cost + COSTS.phrase + expression.addedParenthesisCount * COSTS.parenthesis;
