@@ -8,10 +8,11 @@ export type SearchEffort = 'quick' | 'thorough';
 const QUICK_STEP_COUNT = 80;
 const THOROUGH_WORK_LIMIT = 100_000;
 const MAX_SAFE_INTEGER = BigInt(Number.MAX_SAFE_INTEGER);
+const MIN_SAFE_INTEGER = -MAX_SAFE_INTEGER;
 
-/** Whether the non-negative `value` converts to a number exactly. */
+/** Whether `value` converts to a number exactly. */
 export function isSafeInteger(value: Integer): value is bigint {
-  return typeof value === 'bigint' && value <= MAX_SAFE_INTEGER;
+  return typeof value === 'bigint' && value <= MAX_SAFE_INTEGER && value >= MIN_SAFE_INTEGER;
 }
 
 /** Euclid's algorithm on numbers, whose remainder is 30 times faster than BigInt's on Hermes. */

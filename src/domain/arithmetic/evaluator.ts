@@ -8,6 +8,7 @@ import {
   multiplyReals,
   negateReal,
   raiseReal,
+  type PowerMode,
   type Real,
 } from './real';
 import { chargeWork } from './workLimit';
@@ -16,7 +17,9 @@ import { chargeWork } from './workLimit';
 const INSTRUCTION_COST = 1.5;
 const ONE_PERCENT: Rational = { numerator: 1n, denominator: 100n };
 
-const BINARY_OPERATIONS: Record<BinaryOperator, (left: Real, right: Real) => Real> = {
+type BinaryOperation = (left: Real, right: Real, powerMode: PowerMode) => Real;
+
+const BINARY_OPERATIONS: Record<BinaryOperator, BinaryOperation> = {
   add: addReals,
   subtract: (left, right) => addReals(left, negateReal(right)),
   addPercent: (total, rate) => multiplyReals(total, addReals(ONE, rate)),
@@ -34,13 +37,17 @@ function evaluateLiteral({ significand, fractionLength }: Literal): Rational {
   return enforceDigitLimit({ numerator, denominator: getPowerOfTen(fractionLength) });
 }
 
-function executeInstruction(stack: Stack<Real> | null, instruction: Instruction): Stack<Real> {
+function executeInstruction(
+  stack: Stack<Real> | null,
+  instruction: Instruction,
+  powerMode: PowerMode,
+): Stack<Real> {
   if (typeof instruction !== 'string') return { top: evaluateLiteral(instruction), rest: stack };
   const { top, rest } = requireOperand(stack);
   if (instruction === 'negate') return { top: negateReal(top), rest };
 
   const left = requireOperand(rest);
-  return { top: BINARY_OPERATIONS[instruction](left.top, top), rest: left.rest };
+  return { top: BINARY_OPERATIONS[instruction](left.top, top, powerMode), rest: left.rest };
 }
 
 function requireOperand(stack: Stack<Real> | null): Stack<Real> {
@@ -49,7 +56,9 @@ function requireOperand(stack: Stack<Real> | null): Stack<Real> {
 }
 
 /** Runs the output of `parseExpression` on a stack machine. */
-export function evaluateInstructions(instructions: Instruction[]): Real {
+export function evaluateInstructions(instructions: Instruction[], powerMode: PowerMode): Real {
   chargeWork(instructions.length * INSTRUCTION_COST);
-  return requireOperand(instructions.reduce(executeInstruction, null)).top;
+  let stack: Stack<Real> | null = null;
+  for (const instruction of instructions) stack = executeInstruction(stack, instruction, powerMode);
+  return requireOperand(stack).top;
 }

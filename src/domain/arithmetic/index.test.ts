@@ -80,6 +80,7 @@ describe('evaluateWithinFrameBudget', () => {
   it.each([
     ['a 5,000-character sum of prices', `${'12.35+9.5+'.repeat(499)}1234567.89`],
     ['a loan payment', '250000×0.004÷(1−1.004^−360)'],
+    ['daily compound interest over 50 years', '1000×(1+0.0437÷365)^(365×50)'],
     ['a few roots', '√2+3√5×12√1.05'],
   ])('evaluates %s', (_title, expression) => {
     expect(evaluateWithinFrameBudget(expression, 50)).toMatchObject({ status: 'value' });

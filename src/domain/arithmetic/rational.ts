@@ -29,6 +29,8 @@ export interface Rational {
 export const MAX_DIGIT_COUNT = 100_000;
 /** Leaves room for 50 fractional digits after the longest integer part. */
 const MAX_NUMERATOR_DIGIT_COUNT = MAX_DIGIT_COUNT + 50;
+/** Above this many digits, a power is much cheaper to approximate than to compute exactly. */
+const LONG_POWER_DIGIT_COUNT = 300;
 /** Exceeds the floating-point error of an estimated digit count. */
 const LOG10_TOLERANCE = 1e-6;
 
@@ -67,11 +69,19 @@ function isProductTooLarge(left: Integer, right: Integer): boolean {
 
 /** Reduces to lowest terms, unless finding the common divisor takes more than `effort`. */
 export function reduceRational(value: Rational, effort: SearchEffort = 'thorough'): Rational {
-  if (value.denominator === 1n) return value;
-  const divisor = findCommonDivisor(value.numerator, value.denominator, effort);
+  const { numerator, denominator } = value;
+  if (denominator === 1n) return value;
+  if (isSafeInteger(numerator) && isSafeInteger(denominator)) {
+    const divisor = findSafeGcd(Math.abs(Number(numerator)), Number(denominator));
+    return {
+      numerator: BigInt(Number(numerator) / divisor),
+      denominator: BigInt(Number(denominator) / divisor),
+    };
+  }
+  const divisor = findCommonDivisor(numerator, denominator, effort);
   return {
-    numerator: divideIntegers(value.numerator, divisor).quotient,
-    denominator: divideIntegers(value.denominator, divisor).quotient,
+    numerator: divideIntegers(numerator, divisor).quotient,
+    denominator: divideIntegers(denominator, divisor).quotient,
   };
 }
 
@@ -91,15 +101,8 @@ export function invertRational({ numerator, denominator }: Rational): Rational {
 function findDenominatorRatio(left: Integer, right: Integer): Rational {
   const ratio = { numerator: left, denominator: right };
   if (left === 1n || right === 1n) return ratio;
-  if (isSafeInteger(left) && isSafeInteger(right)) {
-    const divisor = findSafeGcd(Number(left), Number(right));
-    return {
-      numerator: BigInt(Number(left) / divisor),
-      denominator: BigInt(Number(right) / divisor),
-    };
-  }
   // A short denominator adds few digits to a long one, so that division would cost more.
-  if (isSafeInteger(left) || isSafeInteger(right)) return ratio;
+  if (isSafeInteger(left) !== isSafeInteger(right)) return ratio;
   return reduceRational(ratio, 'quick');
 }
 
@@ -174,11 +177,27 @@ function tryRaise({ numerator, denominator }: Rational, exponent: Integer): Rati
   if (!isSafeInteger(exponent)) return null;
   const largerTerm = compareMagnitudes(numerator, denominator) > 0 ? numerator : denominator;
   const maxDigitCount = denominator === 1n ? MAX_DIGIT_COUNT : MAX_NUMERATOR_DIGIT_COUNT;
-  if (estimateLog10(largerTerm) * Number(exponent) > maxDigitCount + LOG10_TOLERANCE) return null;
+  const isTooLarge =
+    getDigitCountBound(largerTerm) * Number(exponent) > maxDigitCount &&
+    estimateLog10(largerTerm) * Number(exponent) > maxDigitCount + LOG10_TOLERANCE;
+  if (isTooLarge) return null;
   return {
     numerator: raiseInteger(numerator, Number(exponent)),
     denominator: raiseInteger(denominator, Number(exponent)),
   };
+}
+
+/** Whether `base`^`exponent` is a fraction with long terms and a magnitude within the digit limit. */
+export function isLongFractionPower(base: Rational, exponent: Integer): boolean {
+  const { numerator, denominator } = reduceRational(base, 'quick');
+  if (numerator === 0n || denominator === 1n || exponent === 0n) return false;
+  const exponentMagnitude = Math.pow(10, estimateLog10(exponent));
+  const numeratorLog10 = estimateLog10(numerator) * exponentMagnitude;
+  const denominatorLog10 = estimateLog10(denominator) * exponentMagnitude;
+  return (
+    Math.max(numeratorLog10, denominatorLog10) > LONG_POWER_DIGIT_COUNT &&
+    Math.abs(numeratorLog10 - denominatorLog10) < MAX_DIGIT_COUNT - LOG10_TOLERANCE
+  );
 }
 
 /** Computes `base`^`exponent` exactly, with 0^0 = 1. */

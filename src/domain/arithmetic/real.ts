@@ -13,6 +13,7 @@ import {
 import {
   addRationals,
   invertRational,
+  isLongFractionPower,
   multiplyRationals,
   negateRational,
   ONE,
@@ -33,6 +34,9 @@ export interface PowerFormula {
 export type Formula = { operator: 'add' | 'multiply'; left: Real; right: Real } | PowerFormula;
 
 export type Real = Rational | Formula;
+
+/** In the approximate mode, a power that is a long fraction becomes a formula too. */
+export type PowerMode = 'exact' | 'approximate';
 
 const MAX_EXPONENT_DENOMINATOR = 100n;
 const MINUS_ONE = negateRational(ONE);
@@ -84,17 +88,26 @@ function findRationalRoot(radicand: Rational, index: bigint): Rational | null {
   return reduced.denominator === radicand.denominator ? null : findTermwiseRoot(reduced, index);
 }
 
+function raiseToInteger(base: Rational, exponent: Integer, powerMode: PowerMode): Real {
+  return powerMode === 'approximate' && isLongFractionPower(base, exponent)
+    ? createPowerFormula(base, exponent, 1n)
+    : raiseRational(base, exponent);
+}
+
 /** Computes `base`^(`exponent`/`index`), for a fraction in lowest terms. */
-function raiseToFraction(base: Real, exponent: Integer, index: bigint): Real {
+function raiseToFraction(base: Real, exponent: Integer, index: bigint, powerMode: PowerMode): Real {
   if (isRational(base)) {
     const root = index === 1n ? base : findRationalRoot(base, index);
-    return root ? raiseRational(root, exponent) : createPowerFormula(base, exponent, index);
+    return root
+      ? raiseToInteger(root, exponent, powerMode)
+      : createPowerFormula(base, exponent, index);
   }
   if (index === 1n && base.operator === 'power' && isRational(base.base)) {
     // A power that undoes a root, as in (√2)^2, is exact.
     const { quotient, remainder } = divideIntegers(exponent, base.index);
-    if (remainder === 0n)
-      return raiseRational(base.base, multiplyIntegers(quotient, base.exponent));
+    if (remainder === 0n) {
+      return raiseToInteger(base.base, multiplyIntegers(quotient, base.exponent), powerMode);
+    }
   }
   return createPowerFormula(base, exponent, index);
 }
@@ -107,14 +120,14 @@ function reduceExponent(exponent: Real): { numerator: Integer; denominator: bigi
   throw new ArithmeticError('exponentTooComplex');
 }
 
-export function raiseReal(base: Real, exponent: Real): Real {
+export function raiseReal(base: Real, exponent: Real, powerMode: PowerMode): Real {
   const { numerator, denominator } = reduceExponent(exponent);
   if (denominator > MAX_EXPONENT_DENOMINATOR) throw new ArithmeticError('exponentTooComplex');
-  return raiseToFraction(base, numerator, denominator);
+  return raiseToFraction(base, numerator, denominator, powerMode);
 }
 
 /** Computes `radicand`^(1/`index`). MAX_EXPONENT_DENOMINATOR does not apply. */
-export function extractRoot(index: Real, radicand: Real): Real {
+export function extractRoot(index: Real, radicand: Real, powerMode: PowerMode): Real {
   const { numerator, denominator } = reduceExponent(invertReal(index));
-  return raiseToFraction(radicand, numerator, denominator);
+  return raiseToFraction(radicand, numerator, denominator, powerMode);
 }

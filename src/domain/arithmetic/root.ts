@@ -108,8 +108,9 @@ function computeSquareRoot(radicand: Ball, precision: number): Ball {
  * Returns null if `radicand` is too wide for that.
  */
 export function computeRoot(radicand: Ball, index: bigint, precision: number): Ball | null {
-  if (index === 2n && precision <= MAX_INTEGER_SQUARE_ROOT_PRECISION)
+  if (index === 2n && precision <= MAX_INTEGER_SQUARE_ROOT_PRECISION) {
     return computeSquareRoot(radicand, precision);
+  }
   const radicandLog10 = estimateLog10(radicand.midpoint, radicand.exponent);
   const estimatePrecision = FLOAT_DIGIT_COUNT - Math.log10(1 + Math.abs(radicandLog10));
   // Each step doubles the number of correct digits, so only the last needs the full precision.

@@ -1,8 +1,10 @@
 import {
   addIntegers,
   compareMagnitudes,
+  countDigits,
   divideIntegers,
   formatMagnitude,
+  getPowerOfTen,
   isNegative,
   isOdd,
   shiftDigits,
@@ -40,8 +42,12 @@ export function formatDecimal(significand: Integer, fractionLength: number): str
 }
 
 export function roundRational(value: Rational, maxFraction: number): RoundedDecimal {
-  const fractionLength = value.denominator === 1n ? 0 : maxFraction;
-  const scaled = shiftDigits(value.numerator, fractionLength);
-  const { quotient, isExact } = divideHalfEven(scaled, value.denominator);
-  return { decimal: formatDecimal(quotient, fractionLength), isApproximate: !isExact };
+  const { numerator, denominator } = value;
+  // A sum or product of decimals has a power of ten as its denominator, and needs no division.
+  const fractionLength = denominator === 1n ? 0 : countDigits(denominator) - 1;
+  if (fractionLength <= maxFraction && denominator === getPowerOfTen(fractionLength)) {
+    return { decimal: formatDecimal(numerator, fractionLength), isApproximate: false };
+  }
+  const { quotient, isExact } = divideHalfEven(shiftDigits(numerator, maxFraction), denominator);
+  return { decimal: formatDecimal(quotient, maxFraction), isApproximate: !isExact };
 }
