@@ -73,6 +73,7 @@ function findSettingViolations(androidDirectory: string): string[] {
     ['gradle.properties', /^android\.enableMinifyInReleaseBuilds=true$/m],
     ['app/build.gradle', /proguard-android-optimize\.txt.*proguard-logging\.pro/],
     ['app/proguard-logging.pro', /-assumenosideeffects class android\.util\.Log/],
+    ['app/proguard-logging.pro', /^-keep class !\S+\.ExpoSpeechService,\*\* \{ \*; \}$/m],
   ];
   return expectedPatterns
     .filter(([relativePath, pattern]) => {
