@@ -93,6 +93,18 @@ test.each([
   expect(await record.count()).toBe(0);
 });
 
+test('a record that is dragged and released does not open its actions', async () => {
+  await preview.loadScenario('everyday');
+  await preview.tapButton('History');
+  const { x, y } = await preview.getCenter(preview.getButton('74.5×4+37 equals 335'));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 160, y, { steps: 10 });
+  await page.mouse.up();
+  await page.getByText('Calculation deleted').waitFor();
+  expect(await page.getByText('Insert result').count()).toBe(0);
+});
+
 test('Undo brings a swiped record back on screen', async () => {
   await preview.loadScenario('everyday');
   await preview.tapButton('History');

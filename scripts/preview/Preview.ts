@@ -145,10 +145,10 @@ export class Preview {
     await this.liftFinger();
   }
 
-  /** The CPU time that the page's main thread has spent on tasks so far. */
-  async getBusyTimeMs(): Promise<number> {
+  /** The CPU time that the page's main thread has spent on scripts so far. */
+  async getScriptTimeMs(): Promise<number> {
     const { metrics } = await this.session.send('Performance.getMetrics');
-    return 1000 * (metrics.find(({ name }) => name === 'TaskDuration')?.value ?? NaN);
+    return 1000 * (metrics.find(({ name }) => name === 'ScriptDuration')?.value ?? NaN);
   }
 
   /** The centre of `locator`, once it has stopped moving. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { SPACING } from '../../constants/spacing';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { SettingsDrawer } from '../Settings/SettingsDrawer';
@@ -22,7 +23,7 @@ export function CalculatorScreen(): ReactNode {
     <SettingsDrawer drawer={drawer}>
       <Screen>
         <Toolbar onOpenSettings={drawer.open} />
-        <View style={[styles.body, isCompact && styles.compactBody]}>
+        <View style={[LEFT_TO_RIGHT, styles.body, isCompact && styles.compactBody]}>
           <Display commands={commands} fieldMotion={fieldMotion} />
           <Keypad commands={commands} />
         </View>
@@ -33,10 +34,8 @@ export function CalculatorScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Expressions, numbers and the keypad run left to right in every language.
   body: {
     flex: 1,
-    direction: 'ltr',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,

@@ -12,7 +12,7 @@ function mockTrackElements(runtime) {
   const trackCalls =
     (createElement) =>
     (type, ...rest) => {
-      mockRenderedNames?.add(type.displayName ?? type.name ?? type.type?.name);
+      mockRenderedNames?.add(type.type?.name ?? type.name);
       return createElement(type, ...rest);
     };
   return {

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { ListSheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/spacing';
 import { FONT_FAMILY, MAX_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import {
@@ -54,7 +55,7 @@ function DigitList({ value }: { readonly value: DecimalValue }): ReactNode {
           {item}
         </Text>
       )}
-      style={styles.list}
+      style={LEFT_TO_RIGHT}
       contentContainerStyle={styles.listContent}
     />
   );
@@ -101,7 +102,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  list: { direction: 'ltr' },
   listContent: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
   line: { ...NUMERAL_STYLE, fontFamily: FONT_FAMILY.medium, textAlign: 'left' },
   footer: {

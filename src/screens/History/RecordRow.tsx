@@ -45,55 +45,62 @@ export const RecordRow = memo(function RecordRow({
 
   return (
     <SwipeToDelete onDelete={deleteRecord}>
-      <View style={styles.card}>
-        <View style={styles.header}>
-          <Touchable
-            aria-label={tag === null ? time : `${time}, ${tag}`}
-            accessibilityHint={t('history.editTag')}
-            onPress={editTag}
-            style={styles.timeButton}
-          >
-            <Text color="mutedText" {...CAPTION_PROPS} style={styles.time}>
-              {time}
+      {(isMoving) => (
+        <View style={styles.card}>
+          <View style={styles.header}>
+            <Touchable
+              aria-label={tag === null ? time : `${time}, ${tag}`}
+              accessibilityHint={t('history.editTag')}
+              disabled={isMoving}
+              onPress={editTag}
+              style={styles.timeButton}
+            >
+              <Text color="mutedText" {...CAPTION_PROPS} style={styles.time}>
+                {time}
+              </Text>
+              {tag === null ? (
+                <Icon name="pricetag-outline" size={13} color="mutedText" />
+              ) : (
+                <View style={styles.tag}>
+                  <Icon name="pricetag" size={12} color="accentText" />
+                  <Text color="accentText" {...CAPTION_PROPS} style={styles.tagText}>
+                    {tag}
+                  </Text>
+                </View>
+              )}
+            </Touchable>
+            <Text
+              color="mutedText"
+              {...CAPTION_PROPS}
+              aria-label={t('screens.tab', { name: screenName ?? '' })}
+              style={styles.screenName}
+            >
+              {screenName}
             </Text>
-            {tag === null ? (
-              <Icon name="pricetag-outline" size={13} color="mutedText" />
-            ) : (
-              <View style={styles.tag}>
-                <Icon name="pricetag" size={12} color="accentText" />
-                <Text color="accentText" {...CAPTION_PROPS} style={styles.tagText}>
-                  {tag}
-                </Text>
-              </View>
-            )}
-          </Touchable>
-          <Text
-            color="mutedText"
-            {...CAPTION_PROPS}
-            aria-label={t('screens.tab', { name: screenName ?? '' })}
-            style={styles.screenName}
+          </View>
+          <Touchable
+            aria-label={t('history.record', {
+              expression: formatExpression(
+                truncateText(record.expression, MAX_SPOKEN_EXPRESSION_LENGTH),
+                decimalSeparator,
+              ),
+              result: describeValue({
+                decimal: record.result,
+                isApproximate: record.isApproximate,
+              }),
+            })}
+            disabled={isMoving}
+            onPress={() => navigation.navigate('RecordActions', { recordId })}
+            customActions={[
+              { name: 'editTag', label: t('history.editTag'), onPerform: editTag },
+              { name: 'delete', label: t('common.delete'), onPerform: deleteRecord },
+            ]}
+            style={styles.values}
           >
-            {screenName}
-          </Text>
+            <RecordValues record={record} maxLineCount={1} />
+          </Touchable>
         </View>
-        <Touchable
-          aria-label={t('history.record', {
-            expression: formatExpression(
-              truncateText(record.expression, MAX_SPOKEN_EXPRESSION_LENGTH),
-              decimalSeparator,
-            ),
-            result: describeValue({ decimal: record.result, isApproximate: record.isApproximate }),
-          })}
-          onPress={() => navigation.navigate('RecordActions', { recordId })}
-          customActions={[
-            { name: 'editTag', label: t('history.editTag'), onPerform: editTag },
-            { name: 'delete', label: t('common.delete'), onPerform: deleteRecord },
-          ]}
-          style={styles.values}
-        >
-          <RecordValues record={record} maxLineCount={1} />
-        </Touchable>
-      </View>
+      )}
     </SwipeToDelete>
   );
 });

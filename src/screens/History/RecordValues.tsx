@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { MAX_HEADING_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import { countDigits, formatExpression, formatResult, truncateText } from '../../domain/editor';
 import type { HistoryRecord } from '../../domain/history';
@@ -24,7 +25,7 @@ export function RecordValues({ record, maxLineCount }: RecordValuesProps): React
   const maxLength = MAX_LINE_LENGTH * maxLineCount;
   const isLongInteger = countDigits(record.result.split('.')[0] ?? '') >= LONG_RESULT_DIGIT_COUNT;
   return (
-    <View style={styles.values}>
+    <View style={LEFT_TO_RIGHT}>
       <Text color="secondaryText" numberOfLines={maxLineCount} style={styles.numerals}>
         {formatExpression(truncateText(record.expression, maxLength), format.decimalSeparator)}
       </Text>
@@ -50,7 +51,6 @@ export function RecordValues({ record, maxLineCount }: RecordValuesProps): React
 }
 
 const styles = StyleSheet.create({
-  values: { direction: 'ltr' },
   numerals: { ...NUMERAL_STYLE, textAlign: 'right' },
   digitCount: { alignSelf: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,13 +14,17 @@ const DELETE_DISTANCE = 110;
 /** A flick counts as the distance that it would travel in this time. */
 const FLICK_PROJECTION_SECONDS = 0.08;
 
-/** Slides `children` away on a swipe in either direction, collapses, then calls `onDelete`. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ readonly onDelete: () => void }>): ReactNode {
+interface SwipeToDeleteProps {
+  readonly onDelete: () => void;
+  /** `isMoving` is true from the start of a swipe until the row is back at rest. */
+  readonly children: (isMoving: boolean) => ReactNode;
+}
+
+/** Slides its content away on a swipe in either direction, collapses, then calls `onDelete`. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const [isMoving, setIsMoving] = useState(false);
   const offsetX = useSharedValue(0);
   const rowHeight = useSharedValue(0);
   const collapseProgress = useSharedValue(0);
@@ -29,11 +33,14 @@ export function SwipeToDelete({
     .withTestId('history-row-swipe')
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsMoving, true))
     .onUpdate(({ translationX }) => offsetX.set(translationX))
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
       const projectedDistance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
       if (!isSuccessful || Math.abs(projectedDistance) < DELETE_DISTANCE) {
-        offsetX.set(withTiming(0, { duration: DURATION_MS.fast }));
+        offsetX.set(
+          withTiming(0, { duration: DURATION_MS.fast }, () => scheduleOnRN(setIsMoving, false)),
+        );
         return;
       }
       offsetX.set(withTiming(Math.sign(projectedDistance) * width, { duration: DURATION_MS.fast }));
@@ -60,7 +67,7 @@ export function SwipeToDelete({
           <Icon name="trash" color="onDanger" />
         </Animated.View>
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-          <Animated.View style={slideStyle}>{children}</Animated.View>
+          <Animated.View style={slideStyle}>{children(isMoving)}</Animated.View>
         </GestureDetector>
       </View>
     </Animated.View>

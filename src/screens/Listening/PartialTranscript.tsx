@@ -25,8 +25,9 @@ function truncateStart(text: string, maxLength: number): string {
 export function PartialTranscript({ transcript, locale }: PartialTranscriptProps): ReactNode {
   const { t } = useTranslation();
   const decimalSeparator = useSetting('decimalSeparator');
-  const expression = normalizePartialTranscript(transcript, locale) ?? '';
   const isEmpty = transcript === '';
+  // The first call builds the language's grammar, which must not delay opening the microphone.
+  const expression = isEmpty ? '' : (normalizePartialTranscript(transcript, locale) ?? '');
   return (
     <View style={styles.container}>
       <Text

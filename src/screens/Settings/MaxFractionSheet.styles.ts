@@ -6,7 +6,6 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   sample: {
     // Room for 50 digits, so that the sheet keeps its height as the value changes.
     minHeight: 120,
-    direction: 'ltr',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/typography';
 import { evaluateExpression } from '../../domain/arithmetic';
 import { formatResult } from '../../domain/editor';
@@ -39,7 +40,7 @@ export function MaxFractionSheet(): ReactNode {
   return (
     <Sheet>
       <SheetHeader title={t('settings.maxFraction')} />
-      <View accessible style={styles.sample}>
+      <View accessible style={[LEFT_TO_RIGHT, styles.sample]}>
         <Text color="secondaryText" style={styles.numerals}>
           {SAMPLE_EXPRESSION}
         </Text>

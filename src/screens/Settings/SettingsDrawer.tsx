@@ -6,6 +6,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Scrim } from '../../components/Scrim';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { RADIUS } from '../../constants/spacing';
 import { useInterfaceLocale } from '../../contexts/LocaleContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -84,7 +85,7 @@ export function SettingsDrawer({
           collapsable={false}
           aria-hidden={!isOpen}
           onAccessibilityEscape={close}
-          style={[styles.overlay, !isOpen && styles.closedOverlay]}
+          style={[LEFT_TO_RIGHT, styles.overlay, !isOpen && styles.closedOverlay]}
         >
           <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
             {isPanelMounted && <Scrim onPress={close} />}
@@ -107,8 +108,7 @@ export function SettingsDrawer({
 
 const useStyles = createThemedStyles(({ colors, outlineWidth }) => ({
   container: { flex: 1 },
-  // Physical sides: the panel's own content follows the interface direction.
-  overlay: { ...StyleSheet.absoluteFill, direction: 'ltr', overflow: 'hidden' },
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   closedOverlay: { pointerEvents: 'none' },
   panel: {
     flex: 1,
@@ -116,6 +116,7 @@ const useStyles = createThemedStyles(({ colors, outlineWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // Physical sides: the overlay is left to right, and the panel's content sets its own direction.
   leftPanel: {
     borderRightWidth: outlineWidth,
     borderTopRightRadius: RADIUS.panel,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -11,15 +11,14 @@ import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useScreenCommands } from './useScreenCommands';
 import type { ScreenTab } from './useScreenTabs';
 
-interface TabProps {
-  readonly tab: ScreenTab;
-  readonly onMeasure: (width: number) => void;
+interface TabProps extends ScreenTab {
+  readonly onMeasure: (id: string, width: number) => void;
 }
 
 /** Leaves this much of the window to the toolbar buttons and to both neighbours of a tab. */
 const RESERVED_WIDTH = 232;
 
-export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): ReactNode {
+export const Tab = memo(function Tab({ id, label, isActive, onMeasure }: TabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -34,7 +33,7 @@ export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): Reac
       aria-selected={isActive}
       onPress={isActive ? renameScreen : () => activateScreen(id)}
       onLongPress={() => confirmDeletion(id)}
-      onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => onMeasure(id, nativeEvent.layout.width)}
       customActions={[
         { name: 'next', label: t('screens.next'), onPerform: () => activateAdjacentScreen(1) },
         {
@@ -61,7 +60,7 @@ export function Tab({ tab: { id, label, isActive }, onMeasure }: TabProps): Reac
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { height: TOUCH_TARGET_SIZE, paddingHorizontal: 3, paddingVertical: 5 },

@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { IconButton } from '../../../components/IconButton';
+import { LEFT_TO_RIGHT } from '../../../constants/direction';
 import { TOUCH_TARGET_SIZE } from '../../../constants/spacing';
 import { useInterfaceLocale } from '../../../contexts/LocaleContext';
 import { useElementSize } from '../../../hooks/useElementSize';
@@ -39,6 +40,10 @@ export function TabStrip(): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [viewport, handleLayout] = useElementSize({ width: 0, height: 0 });
   const [tabWidths, setTabWidths] = useState<Readonly<Record<string, number>>>({});
+  const storeTabWidth = useCallback(
+    (id: string, width: number) => setTabWidths((widths) => ({ ...widths, [id]: width })),
+    [],
+  );
 
   const centerOffset = getActiveTabCenter(isRtl ? [...tabs].reverse() : tabs, tabWidths);
   const contentWidth = tabs.reduce((total, { id }) => total + (tabWidths[id] ?? 0), 0);
@@ -64,7 +69,7 @@ export function TabStrip(): ReactNode {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.strip}>
-        <View style={styles.viewport}>
+        <View style={[LEFT_TO_RIGHT, styles.viewport]}>
           <ScrollView
             ref={scrollRef}
             role="tablist"
@@ -76,11 +81,7 @@ export function TabStrip(): ReactNode {
             contentContainerStyle={isRtl && styles.reversedTabs}
           >
             {tabs.map((tab) => (
-              <Tab
-                key={tab.id}
-                tab={tab}
-                onMeasure={(width) => setTabWidths((widths) => ({ ...widths, [tab.id]: width }))}
-              />
+              <Tab key={tab.id} {...tab} onMeasure={storeTabWidth} />
             ))}
           </ScrollView>
           {scrollOffset > 0 && <EdgeFade side="left" />}
@@ -94,7 +95,7 @@ export function TabStrip(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  viewport: { height: TOUCH_TARGET_SIZE, flexShrink: 1 },
   // Scroll offsets differ between platforms in a right-to-left view, so the row is reversed instead.
-  viewport: { height: TOUCH_TARGET_SIZE, flexShrink: 1, direction: 'ltr' },
   reversedTabs: { flexDirection: 'row-reverse' },
 });
