@@ -2,7 +2,7 @@ import { listAlternatives } from './lexicon/forms';
 import { Lexicon } from './lexicon/lexicon';
 import type { TrieNode } from './lexicon/lexicon';
 import { addNumberWords } from './numbers/numberWords';
-import { ABSOLUTE_DIFFERENCE } from './phrases/expression';
+import { ABSOLUTE_DIFFERENCE, UNDECIDED } from './phrases/expression';
 import { addPatterns, createPatternNode } from './phrases/patternTree';
 import type { PatternNode } from './phrases/patternTree';
 import type { Forms, PatternsByFormula, WordTable } from './wordTable';
@@ -44,6 +44,7 @@ const SYMBOL_TERMS: PatternsByFormula = {
 const CURRENCY_SIGNS = '$€£¥₹₩₽₺₫฿৳₪₴₱';
 
 function validateVariables(formula: string, pattern: string, mayOmitFirst: boolean): void {
+  if (formula === UNDECIDED) return;
   const variables = ['a', 'b', 'c'].filter(
     (variable) => formula.includes(variable) !== pattern.includes(`{${variable}`),
   );
@@ -105,6 +106,7 @@ export function createGrammar(table: WordTable, keepsDiacritics: boolean): Gramm
     addPatterns(operators, lexicon, symbols, { formula });
   }
   addNumberWords(lexicon, table.numbers);
+  for (const entry of lexicon.addForms(table.fillers)) entry.isFiller = true;
   return {
     table,
     keepsDiacritics,
@@ -115,7 +117,7 @@ export function createGrammar(table: WordTable, keepsDiacritics: boolean): Gramm
     closeParentheses: createTree(table.closeParentheses, '）'),
     listJoiners: createTree(table.listJoiners, ','),
     connectors: createTree(table.connectors),
-    leadIns: createTree(table.leadIns, ':'),
+    leadIns: createTree([table.leadIns, table.fillers ?? []].flat(), ':'),
     closings: createTree(table.closings, '='),
     terms: createTermTree(lexicon, table),
     ...createCommandTrees(lexicon, table),

@@ -14,20 +14,6 @@ const TELEPHONE_NUMBER = /(?:^|[^\d.,])\d{3}-\d{4}(?![.,]?\d)/;
 const ADJACENT_FRACTIONS = /\d[/⁄]\d+ \d+[/⁄]\d/;
 const REFUSED_PATTERNS = [CLOCK_TIME, TELEPHONE_NUMBER, ADJACENT_FRACTIONS];
 
-function hasSeveralCurrencies(lattice: TokenLattice): boolean {
-  const currencies = new Set<string>();
-  let coveredEnd = 0;
-  for (const start of lattice.startIndexes) {
-    if (start < coveredEnd || (start > 0 && !lattice.isBoundary(start))) continue;
-    const tokens = lattice.getTokens(start);
-    const longest = tokens[tokens.length - 1];
-    if (longest === undefined || !lattice.isBoundary(longest.end)) continue;
-    if (longest.entry.currency !== undefined) currencies.add(longest.entry.currency);
-    coveredEnd = longest.end;
-  }
-  return currencies.size > 1;
-}
-
 /** Returns the value of `reading`, with a leading minus as a sign, or null when it has none. */
 function evaluateReading(reading: string): string | null {
   const text = reading.replace(`${LAST_RESULT}−`, '−').replace(LAST_RESULT, '7');
@@ -61,6 +47,6 @@ export function normalizeTranscript(transcript: string, locale: string): string 
   const text = foldSeparators(foldLetters(transcript, keepsDiacritics), table.isUnspaced === true);
   if (REFUSED_PATTERNS.some((pattern) => pattern.test(text)) || containsDate(text)) return null;
   const lattice = new TokenLattice(text, trie, table);
-  if (!lattice.isComplete || hasSeveralCurrencies(lattice)) return null;
+  if (!lattice.isComplete || lattice.currencyCount > 1) return null;
   return chooseReading(parseCalculation(lattice, grammar));
 }

@@ -17,7 +17,8 @@ export type FormsByValue = Readonly<Record<number | string, Forms>>;
  * Maps a formula in canonical text, over the variables a, b and c, to the ways of saying it:
  * `{ 'a−b': 'subtract {b} from {a}' }`. A pattern is `Forms` with slots, which stand between
  * spaces and outside any group. A slot can name a `SlotType`: `{b:ordinal}`. The formula
- * `|a−b|` subtracts the smaller operand from the larger.
+ * `|a−b|` subtracts the smaller operand from the larger, and the formula `?` refuses the transcript,
+ * for a phrase that would otherwise be misread: 'is {a} more than {b}'.
  */
 export type PatternsByFormula = Readonly<Record<string, Forms>>;
 
@@ -84,6 +85,11 @@ export interface NumberTable {
   readonly denominatorLinks?: Forms;
   /** Between an integer and a fraction: two *and* a half, две *целых* три сотых. */
   readonly mixedNumberJoiners?: Forms;
+  /**
+   * Hundredths of a currency: 3 dollars and 5 *cents*, with a word of `mixedNumberJoiners` or none.
+   * When this is set, "3 Euro 49" is 3.49. Subunits alone count only if a currency is named too.
+   */
+  readonly currencySubunits?: Forms;
   /** Added to the preceding number: `{ '1/2': 'einhalb' }`, buçuk, rưỡi. */
   readonly offsetsAfter?: FormsByValue;
   /** Added to the next word, or to 1 before a scale: `{ '1/2': 'साढ़े', '-1/4': 'पौने' }`. */
@@ -157,6 +163,8 @@ export interface WordTable {
   readonly particles?: Forms;
   /** Names by currency sign, ignored beside an operand. Two currencies refuse the transcript. */
   readonly currencies?: Readonly<Record<string, Forms>>;
+  /** Hesitations, ignored between any two words. Never a word that has another meaning. */
+  readonly fillers?: Forms;
   /** Ignored before the calculation, in any number and order. */
   readonly leadIns: Forms;
   /** Ignored after the calculation, in any number and order. */

@@ -72,6 +72,7 @@ function createNumbers(): NumberTable {
       '1/2': 'halb[e|es|en|er]|hälfte',
       ...createUnitFractions(denominators),
     },
+    currencySubunits: 'cent[s]|rappen',
     mixedNumberJoiners: 'und|ganze [und]',
     offsetsAfter: {
       '1/2': 'einhalb',
@@ -263,6 +264,7 @@ function createCommands(): PatternsByFormula {
       `{a} ${final('verdreifach')}`,
     ],
     'a×4': [`${conjugate('vervierfach')} {a}`, `{a} ${final('vervierfach')}`],
+    '?': '(ist|sind) {a} (mehr|weniger) als {b}',
     'a÷b×100': 'wieviel prozent (sind|ist) {a} von {b}|wieviel prozent von {b} (sind|ist) {a}',
   };
 }
@@ -289,6 +291,7 @@ export function createGermanTable(region: string): WordTable {
     listJoiners: 'und',
     articles: 'der|die|das|den|dem|des|[der|die] zahl',
     currencies: { '€': 'euro[s]|eur', $: 'dollar[s]', CHF: 'franken|chf' },
+    fillers: 'äh[m]|öh[m]|hm[m]|bitte|halt|eben|doch|denn|eigentlich|einfach|kurz|schnell',
     leadIns: [
       'hey|hallo|hi|ok[ay]|also|na|so|äh[m]|und|jetzt|nun|bitte|danke|kurz|schnell|eben|einfach|doch|denn|noch [mal|einmal]|einmal',
       'eigentlich|genau|ungefähr|etwa|rechner|taschenrechner|sayquals|entschuldigung|[eine|kurze|eine kurze] frage|gern[e]',

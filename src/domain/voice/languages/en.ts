@@ -99,6 +99,7 @@ function createNumbers(): NumberTable {
       ...createUnitFractions(denominators, 'a|an'),
     },
     mixedNumberJoiners: 'and [a]',
+    currencySubunits: 'cent[s]|pence|penn(y|ies)|p|pais(a|e)',
   };
 }
 
@@ -307,6 +308,7 @@ export function createEnglishTable(region: string): WordTable {
       '₹': 'rupee[s]|rs',
       '¥': 'yen',
     },
+    fillers: 'um[m]|uh[m]|er[m]|ah|hm[m]|like|you know|let me see|let us see|please',
     leadIns: [
       'hey|hi|hello|ok[ay]|alright|so|well|um|uh|er|hmm|and|now|please|kindly|just|quick[ly]|again',
       'calculator|sayquals|excuse me|sorry|[a] [quick] [math[s]] question|exactly|roughly|about|approximately',

@@ -14,6 +14,7 @@ export interface LexiconEntry {
   isSuffix: boolean;
   /** The table spells it with an inner space or hyphen. */
   isMultiword: boolean;
+  isFiller?: boolean;
   currency?: string;
 }
 

@@ -21,6 +21,7 @@ const WRITTEN_FRACTION = /(\d{1,3})[/⁄](\d{1,3})(?![\d/^%]|[.,]\d)/y;
 export class TokenLattice {
   /** The indexes at which a token can start, ascending, followed by the text's length. */
   readonly startIndexes: readonly number[];
+  readonly currencyCount: number;
   private readonly patternWordStarts = new Set<number>();
   private readonly tokensByStart = new Map<number, readonly Token[]>();
 
@@ -34,7 +35,9 @@ export class TokenLattice {
     this.readReachableTokens()
       .reverse()
       .forEach(({ start, tokens }) => {
-        const usableTokens = tokens.filter((token) => this.isUsable(token, start));
+        const usableTokens = this.skipFillers(
+          tokens.filter((token) => this.isUsable(token, start)),
+        );
         if (usableTokens.length === 0) return;
         startIndexes.push(start);
         this.tokensByStart.set(start, usableTokens);
@@ -42,6 +45,7 @@ export class TokenLattice {
           this.patternWordStarts.add(start);
       });
     this.startIndexes = startIndexes.reverse();
+    this.currencyCount = this.findCurrencies().size;
   }
 
   /** False when the text is empty or holds an unknown word. */
@@ -74,6 +78,24 @@ export class TokenLattice {
     return entry.elementIds.length > 0 && (entry.isPrefix || this.isBoundary(end));
   }
 
+  /** Returns the currencies that the text names, reading the longest word at each position. */
+  private findCurrencies(): Set<string> {
+    const currencies = new Set<string>();
+    const hasCurrency = (start: number): boolean =>
+      this.getTokens(start).some(({ entry }) => entry.currency !== undefined);
+    if (!this.startIndexes.some(hasCurrency)) return currencies;
+    let coveredEnd = 0;
+    for (const start of this.startIndexes) {
+      if (start < coveredEnd || (start > 0 && !this.isBoundary(start))) continue;
+      const tokens = this.getTokens(start).filter(({ end }) => this.isBoundary(end));
+      coveredEnd = Math.max(coveredEnd, ...tokens.map(({ end }) => end));
+      for (const { entry, end } of tokens) {
+        if (end === coveredEnd && entry.currency !== undefined) currencies.add(entry.currency);
+      }
+    }
+    return currencies;
+  }
+
   private isUsable(token: Token, start: number): boolean {
     const { entry, end } = token;
     if (end < this.text.length && !this.tokensByStart.has(end)) return false;
@@ -81,6 +103,19 @@ export class TokenLattice {
     // Only a number word ends inside a word, and not after taking letters from across a space.
     const hasForeignSpace = !entry.isMultiword && this.text.slice(start, end).includes(' ');
     return entry.numberWords.length > 0 && !hasForeignSpace;
+  }
+
+  /** Adds to `tokens` a copy of each that also covers the fillers after it. */
+  private skipFillers(tokens: Token[]): Token[] {
+    if (this.table.fillers === undefined) return tokens;
+    const copies = tokens.flatMap(({ entry, end }) => {
+      const fillers = this.getTokens(end).filter(
+        (token) => token.entry.isFiller === true && this.isBoundary(token.end),
+      );
+      if (fillers.length === 0 || !this.isBoundary(end)) return [];
+      return [{ entry, end: Math.max(...fillers.map((filler) => filler.end)) }];
+    });
+    return [...tokens, ...copies];
   }
 
   private readReachableTokens(): { start: number; tokens: Token[] }[] {

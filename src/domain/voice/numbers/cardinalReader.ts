@@ -1,6 +1,6 @@
 import type { TokenLattice } from '../lexicon/tokenize';
 import type { NumberTable } from '../wordTable';
-import { appendCardinal, appendScale } from './addends';
+import { appendCardinal, appendScale, sumAddends } from './addends';
 import type { Addend, Joiner } from './addends';
 import type { NumberRole, NumberWord } from './numberWords';
 import { ONE, addRatios, isInteger } from './ratio';
@@ -9,6 +9,11 @@ export interface Cardinal {
   readonly last: Addend;
   readonly end: number;
   readonly isOrdinal: boolean;
+}
+
+interface IntegerMatch {
+  readonly value: bigint;
+  readonly end: number;
 }
 
 export interface WordMatch {
@@ -31,6 +36,10 @@ const WORD_ONE: NumberWord = { role: 'cardinal', value: ONE, size: 1 };
 function addOffset(word: NumberWord, offset: NumberWord): NumberWord {
   const value = addRatios(word.value, offset.value);
   return { role: 'cardinal', value, size: word.size + offset.size };
+}
+
+export function isPlainInteger({ last, isOrdinal }: Cardinal): boolean {
+  return !isOrdinal && isInteger(last.value) && last.digits?.includes('.') !== true;
 }
 
 /** Reads runs of cardinals, ordinals, scales and joiners. */
@@ -73,6 +82,17 @@ export class CardinalReader {
       this.cardinalsByStart.set(start, cardinals);
     }
     return cardinals;
+  }
+
+  toIntegerMatch({ last, end }: Cardinal): IntegerMatch {
+    const { numerator, denominator } = sumAddends(last, this.table);
+    return { value: numerator / denominator, end };
+  }
+
+  readIntegers(start: number): IntegerMatch[] {
+    return this.read(start)
+      .filter(isPlainInteger)
+      .map((cardinal) => this.toIntegerMatch(cardinal));
   }
 
   /** Returns the number `last`, which ends at `end`, and each continuation of it. */

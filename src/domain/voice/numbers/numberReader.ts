@@ -6,16 +6,12 @@ import type { Expression } from '../phrases/expression';
 import type { NumberTable } from '../wordTable';
 import { appendCardinal, appendFraction, appendMixedFraction, sumAddends } from './addends';
 import type { Addend } from './addends';
-import { CardinalReader } from './cardinalReader';
+import { CardinalReader, isPlainInteger } from './cardinalReader';
 import type { Cardinal, WordMatch } from './cardinalReader';
 import { MAX_COMBINED_DIGITS } from './numberWords';
-import { formatDecimal, isInteger, parseRatio } from './ratio';
+import { formatDecimal, parseRatio } from './ratio';
 import type { Ratio } from './ratio';
-
-interface IntegerMatch {
-  readonly value: bigint;
-  readonly end: number;
-}
+import { readMoneyAmounts } from './readMoneyAmounts';
 
 interface DigitsMatch {
   readonly digits: string;
@@ -41,10 +37,6 @@ function formatFraction(value: Ratio): Expression {
   return isDecimal
     ? formatNumber(value)
     : createExpression(`${value.numerator}÷${value.denominator}`);
-}
-
-function isPlainInteger({ last, isOrdinal }: Cardinal): boolean {
-  return !isOrdinal && isInteger(last.value) && last.digits?.includes('.') !== true;
 }
 
 /** The number grammar: integers, ordinals, decimals, fractions and mixed numbers, without sign. */
@@ -81,6 +73,9 @@ export class NumberReader {
       this.addResult(formatFraction(value), 'fraction', end, cost);
       const scaled = cardinals.extend(appendFraction(null, value), end).slice(1);
       for (const cardinal of scaled) this.addCardinal(cardinal, cost);
+    }
+    if (this.table.currencySubunits !== undefined && this.lattice.currencyCount > 0) {
+      this.results.push(...readMoneyAmounts(this.lattice, cardinals, start));
     }
     return this.results;
   }
@@ -169,18 +164,6 @@ export class NumberReader {
     return groups;
   }
 
-  private toIntegerMatch({ last, end }: Cardinal): IntegerMatch {
-    const { numerator, denominator } = sumAddends(last, this.table);
-    return { value: numerator / denominator, end };
-  }
-
-  private readIntegers(start: number): IntegerMatch[] {
-    return this.cardinals
-      .read(start)
-      .filter(isPlainInteger)
-      .map((cardinal) => this.toIntegerMatch(cardinal));
-  }
-
   private readFractions(start: number): FractionMatch[] {
     const { cardinals } = this;
     const fractions: FractionMatch[] = [];
@@ -201,17 +184,17 @@ export class NumberReader {
     }
     for (const cardinal of cardinals.read(start)) {
       if (!cardinals.hasTail(cardinal.end) || !isPlainInteger(cardinal)) continue;
-      const first = this.toIntegerMatch(cardinal);
+      const first = cardinals.toIntegerMatch(cardinal);
       for (const { word, end } of cardinals.findWords(first.end, 'denominator')) {
         addFraction(first.value, word.value.numerator, end, COSTS.number);
       }
       for (const link of cardinals.findWords(first.end, 'numeratorLink')) {
-        for (const { value, end } of this.readIntegers(link.end)) {
+        for (const { value, end } of cardinals.readIntegers(link.end)) {
           addFraction(first.value, value, end, COSTS.number + COSTS.linkedNumber);
         }
       }
       for (const link of cardinals.findWords(first.end, 'denominatorLink')) {
-        for (const { value, end } of this.readIntegers(link.end)) {
+        for (const { value, end } of cardinals.readIntegers(link.end)) {
           addFraction(value, first.value, end, COSTS.number + COSTS.linkedNumber);
         }
       }

@@ -20,6 +20,7 @@ const MARKER_ROLES = {
   scaleJoiners: 'scaleJoiner',
   decimalPoints: 'decimalPoint',
   ambiguousDecimalPoints: 'ambiguousDecimalPoint',
+  currencySubunits: 'currencySubunit',
   ordinalSuffixes: 'ordinalSuffix',
   numeratorLinks: 'numeratorLink',
   denominatorLinks: 'denominatorLink',

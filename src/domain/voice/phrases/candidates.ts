@@ -6,6 +6,8 @@ import type { Expression } from './expression';
  * fewest implied parentheses.
  */
 export const COSTS = {
+  // "3 euros 49" yields to any reading as two operands.
+  unnamedSubunits: 300,
   number: 100,
   // A second number joined by a word that phrases use too. Cheaper than a second operand.
   linkedNumber: 70,
@@ -21,7 +23,7 @@ export const COSTS = {
   parenthesis: 1,
 } as const;
 
-export type CandidateKind = 'number' | 'ordinal' | 'fraction' | 'percent' | 'compound';
+export type CandidateKind = 'number' | 'money' | 'ordinal' | 'fraction' | 'percent' | 'compound';
 
 /** One reading of the transcript up to index `end`. */
 export interface Candidate<Kind extends string = CandidateKind> {

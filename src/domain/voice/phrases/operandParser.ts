@@ -46,6 +46,7 @@ function isOperator(formula: string): formula is Operator {
 }
 
 function fitsSlot({ kind }: Candidate, type: SlotType): boolean {
+  if (type === 'number') return kind === 'number' || kind === 'money';
   if (type === 'amount') return kind !== 'ordinal' && kind !== 'fraction';
   return type === 'operand' || type in CHAIN_RULES ? kind !== 'ordinal' : kind === type;
 }
@@ -193,6 +194,7 @@ export class OperandParser {
       const cost =
         partial.cost + COSTS.phrase + expression.addedParenthesisCount * COSTS.parenthesis;
       const kind = getResultKind(formula, expression, partial.slotValues[0]);
+      if (kind === 'percent' && partial.slotValues[0]?.kind === 'money') continue;
       onMatch({ expression, kind, end: start, cost, endsWithSlot });
     }
     this.matchWords(node, start, partial, onMatch);
