@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/spacing';
+import { MAX_FONT_SCALE } from '../constants/typography';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { AccentGradient } from './AccentGradient';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ interface ButtonProps {
   readonly onPress: () => void;
   readonly variant?: 'primary' | 'secondary' | 'destructive';
   readonly icon?: IconName;
+  readonly maxFontScale?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function Button({
   onPress,
   variant = 'secondary',
   icon,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -36,7 +39,13 @@ export function Button({
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant], style]}>
       {variant === 'primary' && <AccentGradient borderRadius={RADIUS.control} />}
       {icon && <Icon name={icon} color={color} size={20} />}
-      <Text variant="label" color={color} isCentered style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={maxFontScale}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

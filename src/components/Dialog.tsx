@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_FONT_SCALE } from '../constants/typography';
 import { useRouteActions } from '../hooks/useRouteActions';
 import { Button } from './Button';
 import { useStyles } from './Dialog.styles';
@@ -55,11 +56,17 @@ export function Dialog({
             </ScrollView>
             <View style={styles.footer}>
               <View style={styles.buttons}>
-                <Button label={t('common.cancel')} onPress={cancelDialog} style={styles.button} />
+                <Button
+                  label={t('common.cancel')}
+                  onPress={cancelDialog}
+                  maxFontScale={MAX_CONTROL_FONT_SCALE}
+                  style={styles.button}
+                />
                 <Button
                   label={confirmLabel}
                   variant={noticeProps.isDanger ? 'destructive' : 'primary'}
                   onPress={guardHandler(onConfirm)}
+                  maxFontScale={MAX_CONTROL_FONT_SCALE}
                   style={styles.button}
                 />
               </View>

@@ -24,14 +24,14 @@ export function Overlay({
       accessibilityViewIsModal
       collapsable={false}
       onAccessibilityEscape={onEscape}
-      style={[styles.overlay, !acceptsTouches && styles.openingOverlay]}
+      style={styles.overlay}
     >
       {children}
+      {!acceptsTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
-  openingOverlay: { pointerEvents: 'box-only' },
 });

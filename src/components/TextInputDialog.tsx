@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
-import { MAX_FONT_SCALE } from '../constants/typography';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from '../constants/typography';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { countCodePoints } from '../domain/entities';
@@ -88,10 +88,19 @@ export function TextInputDialog({
           style={[styles.input, visibleError !== null && styles.invalidInput]}
         />
         <View style={styles.footer}>
-          <Text variant="caption" color={visibleError ? 'danger' : 'mutedText'} style={styles.hint}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            color={visibleError ? 'danger' : 'mutedText'}
+            style={styles.hint}
+          >
             {visibleError ?? hint}
           </Text>
-          <Text variant="caption" color={lengthError ? 'danger' : 'mutedText'}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            color={lengthError ? 'danger' : 'mutedText'}
+          >
             {`${length}/${maxLength}`}
           </Text>
         </View>

@@ -24,7 +24,8 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   },
   passiveToast: { pointerEvents: 'none' },
   undoToast: { width: '100%' },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  undoMessage: { flexGrow: 1 },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
   undoButton: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '45%',

@@ -40,7 +40,7 @@ export function ToastHost(): ReactNode {
           variant="secondaryLabel"
           maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           color="onToast"
-          style={styles.message}
+          style={[styles.message, onUndo && styles.undoMessage]}
         >
           {message}
         </Text>

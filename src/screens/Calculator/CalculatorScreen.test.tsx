@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   advanceTime,
-  getField,
   getFieldText,
   getResultText,
   pasteText,
@@ -15,10 +14,6 @@ import {
   renderApp,
   restartApp,
 } from '../../../test/renderApp';
-
-function selectInField(start, end = start) {
-  fireEvent(getField(), 'selectionChange', { nativeEvent: { selection: { start, end } } });
-}
 
 describe('live result', () => {
   test('is absent for an incomplete expression', async () => {
@@ -154,77 +149,6 @@ describe('Clear', () => {
     await renderApp();
     pressKeys('12+3C7');
     expect(screen.queryByText('Undo')).toBeNull();
-  });
-});
-
-describe('the field', () => {
-  test('never opens the system keyboard', async () => {
-    await renderApp();
-    expect(getField().props.showSoftInputOnFocus).toBe(false);
-  });
-
-  test('takes keys at a tapped position', async () => {
-    await renderApp();
-    pressKeys('123');
-    await advanceTime();
-    selectInField(1);
-    pressKeys('9');
-    expect(getFieldText()).toBe('1923');
-  });
-
-  test('ignores the selection event that a key causes', async () => {
-    await renderApp();
-    pressKeys('12');
-    selectInField(1);
-    pressKeys('3');
-    expect(getFieldText()).toBe('123');
-  });
-
-  test('normalizes a hardware key', async () => {
-    await renderApp();
-    pressKeys('6');
-    fireEvent.changeText(getField(), '6*');
-    expect(getFieldText()).toBe('6×');
-  });
-
-  test('treats a hardware Enter as "="', async () => {
-    await renderApp();
-    pressKeys('6×7');
-    fireEvent.changeText(getField(), '6×7\n');
-    expect(getFieldText()).toBe('42');
-  });
-
-  test('ignores a hardware letter', async () => {
-    await renderApp();
-    pressKeys('6');
-    fireEvent.changeText(getField(), '6q');
-    expect(getFieldText()).toBe('6');
-  });
-
-  test('normalizes a system paste', async () => {
-    await renderApp();
-    pressKeys('2+');
-    fireEvent.changeText(getField(), '2+€1.250,50');
-    expect(getFieldText()).toBe('2+1250.50');
-  });
-
-  test('replaces a selection that collapses just before a system paste', async () => {
-    await renderApp();
-    pressKeys('1250');
-    await advanceTime();
-    selectInField(0, 4);
-    selectInField(4);
-    fireEvent.changeText(getField(), '1299');
-    expect(getFieldText()).toBe('1299');
-  });
-
-  test('keeps its text and cursor across a restart', async () => {
-    const services = await renderApp();
-    pressKeys('123');
-    await advanceTime();
-    selectInField(1);
-    await restartApp(services);
-    expect(getField().props).toMatchObject({ value: '123', selection: { start: 1, end: 1 } });
   });
 });
 

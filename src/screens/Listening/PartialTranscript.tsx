@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { SPACING } from '../../constants/spacing';
 import { FONT_FAMILY, MAX_CONTROL_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import { formatExpression } from '../../domain/editor';
@@ -44,7 +45,7 @@ export function PartialTranscript({ transcript, locale }: PartialTranscriptProps
           color="accentText"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           isCentered
-          style={styles.expression}
+          style={[LEFT_TO_RIGHT, styles.expression]}
         >
           {truncateStart(formatExpression(expression, decimalSeparator), MAX_EXPRESSION_LENGTH)}
         </Text>

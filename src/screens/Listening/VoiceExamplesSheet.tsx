@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import { NUMERAL_STYLE } from '../../constants/typography';
 import { formatExpression } from '../../domain/editor';
@@ -43,7 +44,7 @@ export function VoiceExamplesSheet(): ReactNode {
                 <Text style={styles.transcript}>
                   {t('calculator.example', { text: transcript })}
                 </Text>
-                <Text variant="label" color="accentText" style={NUMERAL_STYLE}>
+                <Text variant="label" color="accentText" style={[LEFT_TO_RIGHT, NUMERAL_STYLE]}>
                   {formatExpression(expression, decimalSeparator)}
                 </Text>
               </View>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SelectableCard } from '../../components/SelectableCard';
 import { Text } from '../../components/Text';
+import { LEFT_TO_RIGHT } from '../../constants/direction';
 import { MAX_HEADING_FONT_SCALE, NUMERAL_STYLE } from '../../constants/typography';
 import { useStores } from '../../contexts/StoresContext';
 import { countDigits } from '../../domain/editor';
@@ -47,7 +48,7 @@ export function CellCard({ cell, onActivated, actions }: CellCardProps): ReactNo
         variant={isLong ? 'label' : 'value'}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-        style={styles.value}
+        style={[LEFT_TO_RIGHT, styles.value]}
       >
         {formatCellValue(cell)}
       </Text>

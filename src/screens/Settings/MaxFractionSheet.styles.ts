@@ -17,7 +17,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   numerals: { ...NUMERAL_STYLE, textAlign: 'right' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   stepperValue: { flex: 1 },
-  presets: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.sm },
+  presets: { flexDirection: 'row', gap: 2, marginBottom: SPACING.sm },
   preset: {
     flex: 1,
     height: TOUCH_TARGET_SIZE,

@@ -13,7 +13,7 @@ export interface FieldLayout {
   readonly lineCount: number;
 }
 
-export const COPY_ICON_WIDTH = 28;
+const COPY_ICON_WIDTH = 28;
 export const RESULT_FOOTER_HEIGHT = 24;
 const CARET_WIDTH = 4;
 

@@ -33,6 +33,10 @@ export function useFieldEvents(
       commands.changeSelection(start, end);
     },
     onChangeText(changedText) {
+      // iOS also reports a change of text attributes.
+      if (changedText === text) return;
+      // The selection event of this edit arrives before the next render, with offsets in raw text.
+      lastEditTime.current = Date.now();
       // Android collapses a selection before it pastes or types over it.
       const { start, end, time } = collapsedSelection.current;
       if (Date.now() - time < REPLACEMENT_WINDOW_MS) commands.changeSelection(start, end);

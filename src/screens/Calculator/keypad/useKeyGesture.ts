@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type TapGesture } from 'react-native-gesture-handler';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -15,6 +15,8 @@ interface KeyGestureOptions {
 }
 
 const MAX_PRESS_DURATION_MS = 10_000;
+/** A held key stops repeating when the finger leaves it, not when the finger drifts. */
+const MAX_HOLD_DRIFT = 100;
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 70;
 
@@ -38,18 +40,25 @@ export function useKeyGesture({
   pressProgress,
   onPress,
   onRepeat,
-}: KeyGestureOptions): ComposedGesture {
+}: KeyGestureOptions): TapGesture | ComposedGesture {
   const [repeater] = useState(createRepeater);
   const stopRepeating = repeater.stop;
   useEffect(() => stopRepeating, [stopRepeating]);
 
+  const dipKey = (): void => {
+    'worklet';
+    pressProgress.set(1);
+  };
+  const raiseKey = (): void => {
+    'worklet';
+    pressProgress.set(withTiming(0, { duration: DURATION_MS.fast }));
+  };
+
   const tapGesture = Gesture.Tap()
     .withTestId(`${testId}-tap`)
     .maxDuration(MAX_PRESS_DURATION_MS)
-    .onBegin(() => pressProgress.set(1))
-    .onStart(() => scheduleOnRN(onPress))
-    .onFinalize(() => pressProgress.set(withTiming(0, { duration: DURATION_MS.fast })));
-  if (onRepeat === undefined) return Gesture.Race(tapGesture);
+    .onStart(() => scheduleOnRN(onPress));
+  if (onRepeat === undefined) return tapGesture.onBegin(dipKey).onFinalize(raiseKey);
 
   const startRepeating = (): void => {
     onPress();
@@ -58,7 +67,12 @@ export function useKeyGesture({
   const holdGesture = Gesture.LongPress()
     .withTestId(`${testId}-hold`)
     .minDuration(REPEAT_DELAY_MS)
+    .maxDistance(MAX_HOLD_DRIFT)
+    .onBegin(dipKey)
     .onStart(() => scheduleOnRN(startRepeating))
-    .onFinalize(() => scheduleOnRN(stopRepeating));
+    .onFinalize(() => {
+      raiseKey();
+      scheduleOnRN(stopRepeating);
+    });
   return Gesture.Race(holdGesture, tapGesture);
 }
