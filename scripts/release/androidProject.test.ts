@@ -1,4 +1,4 @@
-import { mergePermissions } from './androidProject';
+import { findLoggingViolations, mergePermissions } from './androidProject';
 
 const createManifest = (name, node) => ({
   manifest: { 'uses-permission': [{ $: { 'android:name': name, 'tools:node': node } }] },
@@ -17,4 +17,10 @@ test('a removal overrides a lower-priority declaration', () => {
 test('a removal does not override a higher-priority declaration', () => {
   const manifests = [createManifest('INTERNET'), createManifest('INTERNET', 'remove')];
   expect(mergePermissions(manifests)).toEqual(['INTERNET']);
+});
+
+test('a log call above the debug level is a violation', () => {
+  expect(findLoggingViolations('Log.d(TAG, text)\nLog.i(TAG, text)')).toEqual([
+    expect.stringContaining('Log.i'),
+  ]);
 });

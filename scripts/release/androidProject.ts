@@ -11,6 +11,8 @@ const EXPECTED_PERMISSIONS = ['RECORD_AUDIO', 'VIBRATE', 'ACCESS_NETWORK_STATE']
   (name) => `android.permission.${name}`,
 );
 const DATABASE_SIZE_MB = 64;
+const RECOGNIZER_SOURCE_PATH =
+  'node_modules/expo-speech-recognition/android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt';
 
 /**
  * Applies Gradle's merge to `manifests`, ordered from highest to lowest priority: the first
@@ -83,6 +85,12 @@ function findSettingViolations(androidDirectory: string): string[] {
     .map(([relativePath, pattern]) => `android/${relativePath} does not match ${pattern}`);
 }
 
+/** The R8 rules remove `Log.v` and `Log.d` only, so `kotlinSource` must log in no other way. */
+export function findLoggingViolations(kotlinSource: string): string[] {
+  const calls = kotlinSource.match(/\b(?:Log\.(?![vd]\()\w+|println)(?=\()/g) ?? [];
+  return calls.map((call) => `The recognizer calls ${call}, which R8 does not remove`);
+}
+
 /** A translated string without a default is Lint's ExtraTranslation, which fails a release build. */
 function findTranslationViolations(resourceDirectory: string): string[] {
   const readStringNames = (directoryName: string): string[] =>
@@ -102,6 +110,7 @@ export async function findAndroidViolations(androidDirectory: string): Promise<s
   return [
     ...(await findPermissionViolations(join(androidDirectory, 'app'))),
     ...findSettingViolations(androidDirectory),
+    ...findLoggingViolations(readText(PROJECT_ROOT, RECOGNIZER_SOURCE_PATH)),
     ...findTranslationViolations(join(androidDirectory, 'app/src/main/res')),
   ];
 }
