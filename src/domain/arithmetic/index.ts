@@ -6,8 +6,6 @@ import { isRational, type PowerMode } from './real';
 import { roundRational } from './rounding';
 import { chargeWork, runWithWorkLimit } from './workLimit';
 
-export type { EvaluationError };
-
 export type Evaluation =
   /** `decimal` is positional with an ASCII minus, such as "-1250.5". */
   | { status: 'value'; decimal: string; isApproximate: boolean }

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { HistoryRecord } from './historyRecord';
 
-export type HistoryListItem =
+type HistoryListItem =
   | { readonly type: 'day'; readonly key: string; readonly date: Date }
   | { readonly type: 'record'; readonly key: string; readonly record: HistoryRecord };
 

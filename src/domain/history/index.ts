@@ -1,4 +1,4 @@
-export { groupHistoryByDay, type HistoryListItem } from './groupHistoryByDay';
+export { groupHistoryByDay } from './groupHistoryByDay';
 export { MAX_RECORD_COUNT } from './historyLimits';
 export { isHistoryRecord, MAX_TAG_LENGTH, type HistoryRecord } from './historyRecord';
 export { mergeHistory, repairHistory } from './historyRecovery';

@@ -13,7 +13,7 @@ export interface Store<State, Action> extends Observable<State> {
   dispatch(action: Action): void;
 }
 
-export interface PersistentStore<State, Action> extends Store<State, Action> {
+interface PersistentStore<State, Action> extends Store<State, Action> {
   readonly notice: Observable<StorageNotice | null>;
   /** Resolves, and never rejects, when the current state was written or the attempt failed. */
   flush(): Promise<void>;
