@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../src/services/storage';
 
 /** Some Android phones write a larger value without an error and then fail to read it. */
 const MAX_READABLE_VALUE_BYTES = 1024 * 1024;
-/** `AsyncStorage_db_size_in_MB` in plugins/withAndroidSettings.js. */
+/** `AsyncStorage_db_size_in_MB` in plugins/withAndroidDatabaseSize.js. */
 const MAX_DATABASE_BYTES = 64 * 1024 * 1024;
 
 /** Whether a call rejects: always, never, or as a function of its key. */
