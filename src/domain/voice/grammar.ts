@@ -95,9 +95,13 @@ function createCommandTrees(
 
 export function createGrammar(table: WordTable, keepsDiacritics: boolean): Grammar {
   const lexicon = new Lexicon(keepsDiacritics);
-  const createTree = (forms: Forms, symbols?: string): PatternNode => {
+  const createTree = (...formLists: (Forms | undefined)[]): PatternNode => {
     const root = createPatternNode();
-    addPatterns(root, lexicon, [...listAlternatives(forms), ...listAlternatives(symbols)]);
+    addPatterns(
+      root,
+      lexicon,
+      formLists.flatMap((forms) => listAlternatives(forms)),
+    );
     return root;
   };
   const operators = createPatternNode();
@@ -107,6 +111,7 @@ export function createGrammar(table: WordTable, keepsDiacritics: boolean): Gramm
   }
   addNumberWords(lexicon, table.numbers);
   for (const entry of lexicon.addForms(table.fillers)) entry.isFiller = true;
+  for (const entry of lexicon.addForms(table.remainderWords)) entry.isRemainderWord = true;
   return {
     table,
     keepsDiacritics,
@@ -117,8 +122,8 @@ export function createGrammar(table: WordTable, keepsDiacritics: boolean): Gramm
     closeParentheses: createTree(table.closeParentheses, '）'),
     listJoiners: createTree(table.listJoiners, ','),
     connectors: createTree(table.connectors),
-    leadIns: createTree([table.leadIns, table.fillers ?? []].flat(), ':'),
-    closings: createTree(table.closings, '='),
+    leadIns: createTree(table.leadIns, table.fillers, table.remainderWords, ':'),
+    closings: createTree(table.closings, table.remainderWords, '='),
     terms: createTermTree(lexicon, table),
     ...createCommandTrees(lexicon, table),
   };

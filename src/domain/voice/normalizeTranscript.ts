@@ -48,5 +48,6 @@ export function normalizeTranscript(transcript: string, locale: string): string 
   if (REFUSED_PATTERNS.some((pattern) => pattern.test(text)) || containsDate(text)) return null;
   const lattice = new TokenLattice(text, trie, table);
   if (!lattice.isComplete || lattice.currencyCount > 1) return null;
-  return chooseReading(parseCalculation(lattice, grammar));
+  const expression = chooseReading(parseCalculation(lattice, grammar));
+  return expression?.includes('÷') === true && lattice.hasRemainderWord ? null : expression;
 }

@@ -169,6 +169,8 @@ export interface WordTable {
   readonly leadIns: Forms;
   /** Ignored after the calculation, in any number and order. */
   readonly closings: Forms;
+  /** Ignored like lead-ins and closings ("left over"), but refused beside a division. */
+  readonly remainderWords?: Forms;
   /** The first is a short basic one. */
   readonly examples: readonly VoiceExample[];
   /** At most 100 operator words, spelled as the recognizer should write them. */

@@ -138,7 +138,7 @@ function createTerms(): PatternsByFormula {
     'a÷2': '{a} halbiert',
     'a×2': [`doppelte[s|n] ${of} {a}`, 'doppelt so viel wie {a}', '{a} verdoppelt'],
     'a×3': '{a} verdreifacht',
-    'a×12': '{a:number} dutzend',
+    'a×12': '{a:number} dutzend|{a:fraction} dutzend',
     '1÷a': `kehrwert ${of} {a}`,
   };
 }
@@ -181,7 +181,11 @@ function createCommands(): PatternsByFormula {
       `{a} um {b:amount} (${final(increase)}|steiger[n]|vergrößern)`,
       `[${it}] um {b:amount} ${final(increase)}`,
       `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b:amount}`,
-      '(was|wieviel) (ist|sind|macht|ergibt|gibt) {a:number} und {b:number}',
+      '{a:number} und {b:number}',
+      `[ich|wir] (bekomm(e|en)|krieg[e|en]|verdien(e|en)) noch {b:number} [dazu]`,
+      `[es] komm(t|en) [noch] {b:amount} ${onto}`,
+      '{a} (steigt|wächst) um {b:amount}',
+      '{a} [wird] [um] {b:percent} teurer',
     ],
     'a−b': [
       `${subtract} {b} von {a}`,
@@ -196,6 +200,14 @@ function createCommands(): PatternsByFormula {
       `von {a} [noch] {b} ${subtracted}`,
       `[davon] [noch] {b} [davon] ${subtracted}`,
       '{b} abgezogen von {a}',
+      '[ich|wir|du|man] (geb[e|en]|gib[s]t) [davon] {b:number} [davon] (aus|ab|weg)',
+      '[hab[e]] [davon] {b:number} [davon] (ausgegeben|ausgebe|ausgib[s]t|bezahlt|verloren)',
+      '[ich|wir] [be]zahl(e|en) [davon] {b:number}',
+      '[wenn] [es] [davon] {b:percent} (abgeh(t|en)|runtergeh(t|en)|weggeh(t|en)|reduziert|billiger|günstiger)',
+      '[es] (gibt|gehen) {b:percent} (rabatt|nachlass|ab|runter|weg)',
+      '{a} (sinkt|fällt) um {b:amount}',
+      'von {a} (nach [abzug von]|bei|mit|minus|abzüglich) {b:percent} [rabatt|nachlass|skonto]',
+      'von {a} wenn (ich|man|du|wir) {b} (abzieh(e|t|st|en)|ausgebe[n]|wegnehme[n]|ausgib[s]t|wegnimm[s]t)',
       `{a} um {b:amount} (${final(decrease)}|verringern|vermindern|gesenkt|gekürzt)`,
       `[${it}] um {b:amount} (${final(decrease)}|verringern|vermindern)`,
       '{a} (verringert|vermindert|reduziert|gesenkt) um {b:amount}',
@@ -225,12 +237,14 @@ function createCommands(): PatternsByFormula {
       `{a} (durch|mit) {b} ${divided}`,
       `{a} (auf|unter) {b} [personen|leute[n]] ${divided}`,
       `[${it}] durch {b} ${divided}`,
+      '{a} [geteilt|aufgeteilt|verteilt] (durch|auf|unter|für) {b} (personen|leute[n]|mann|freunde[n]|kinder[n])',
       'wie oft (passt|geht|steckt) {b} in {a} [rein|hinein]',
       'wie oft {b} in {a} (passt|geht|reinpasst|hineinpasst)',
       'wie oft ist {b} in {a} enthalten',
     ],
     a: [
       `${add} {a:sum} [zusammen]`,
+      '(zusammen|insgesamt) {a:sum}',
       `${count} {a:sum} zusammen`,
       `{a:sum} [für mich|bitte|miteinander] ${summed}`,
       `${multiply} {a:product} [miteinander]`,
@@ -269,9 +283,49 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Words that are ignored both before and after the calculation. */
+function createConversationWords(): string[] {
+  return [
+    // Interjections, modal particles and greetings
+    'hey|hej|he|ey|hi|hallo|moin|servus|grüezi|grüß (dich|gott)|guten (morgen|tag|abend)|ok[ay]|oh|ach [so]|ah|oje|tja|na [ja|gut]|ja|jo|gut|also|so|geh|komm|los|gell|ne|oder|eh',
+    'jetzt|nun|dann|da|hier|nur|schon|wohl|bloß|grad|gerade|gleich|sofort|fix|rasch|flott|geschwind|vielleicht|eventuell|übrigens|überhaupt|nochmal[s]|noch [einmal]|einmal|wieder',
+    'mal (eben|kurz|schnell|bitte|ganz kurz)|ganz|genau|exakt|ungefähr|etwa|circa|so ungefähr|moment [mal]|warte [mal]|wart [mal]|(hör|schau|guck|sag) mal|pass auf|mensch|mist',
+    // Politeness and terms of address
+    'danke [schön|dir|ihnen|sehr]|vielen dank|merci|bitteschön|bittschön|entschuldig(ung|e)|sorry|verzeihung|gern[e]|sei so (lieb|gut|nett)|freundlicherweise',
+    'alter|digga|digger|bruder|junge|kumpel|schatz[i]|mein (lieber|freund|junge|kind)|leute|oida|chef|rechner|taschenrechner|sayquals|siri|google|alexa|computer|handy',
+    // Pronouns and auxiliaries
+    "ich|du|man|wir|sie|ihr|mir|uns|mich|für (mich|uns)|es|'s|das|des|dat",
+    'ist|is|isch|sind|san|war[en]|wäre[n]|sein|wird|werden|würde[n|st]|kann[st|ste]|können|könnte[n|st]|muss|müsste|müssen|soll[te]|hab[e|en]|hat|hätte|will|möchte',
+    // Questions and results
+    'was|wat|wieviel[e]|wie (groß|hoch|teuer)|welche[s|r|n] [zahl|betrag]',
+    'ergibt[s]|ergeben|ergäbe|macht[s]|machen|gibt[s]|geben|beträgt|lautet|kostet|komm(t|en)|[he]raus[kommt]|dabei|bekomm(e|t|st)|krieg(e|t|st)|krieg|erhalte|erhält[st]|[be]zahl(e|en|t)|zahl ich',
+    '[das|die|der|den] [richtige|genaue|neue] ([end]ergebnis|antwort|lösung|resultat|wert|[end|gesamt]preis|[gesamt]betrag)|insgesamt|gesamt|am ende|unterm strich|im ganzen',
+    '[zu] [aus|be|er|nach|vor][zu]rechn(e|en|est|et)|[zu] (lösen|sagen|nennen|verraten|bestimmen|ermitteln|wissen|helfen|zeigen|finden|prüfen)|heraus[zu]finden|weißt [du]',
+  ];
+}
+
+function createLeadIns(): string[] {
+  return [
+    'und|aber|wie|bei|beim|wenn|nachdem|falls|angenommen|sagen wir [mal]|[eine|ne] [kurze|kleine] frage|hilfe|helfe|lass (uns|mich)|mal (sehen|schauen|gucken|überlegen)',
+    '(was|wieviel) [genau] (ist|is|sind|war|waren|wäre[n]|macht|machen|ergibt|ergeben|gibt|geben|beträgt) [noch] [mal]',
+    '(kannst|könntest|würdest|können|könnten|würden|weißt|wissen|magst) (du|sie) [mir|uns] [mal]|kannste [mir] [mal]',
+    '(sag[e|en]|verrat[e|en]|nenn[e|en]|zeig[e|en]|gib|geben|hilf|helfen) [sie] [mir|uns] [mal]',
+    '([be|er]rechn[e|en|et|est]|lös[e|en]|bestimm[e|en]|ermittle|finde|bilde|zieh[e]|nimm|mach|prüf[e]|check) [sie] [mir] [mal] [aus]',
+    '(wüsste|brauch[e]|bräuchte|benötige|wollte|muss|möchte|will) [mal]|frag[e] mich|überlege|mich (interessiert|würde interessieren)|(hab[e]) vergessen|weiß nicht [mehr]',
+    '[das|die|der|den] (ergebnis|antwort|lösung|resultat|wert) (von|für|auf|zu|aus|der)|[be]antworte [auf]',
+    '[die|der|diese|dieser|folgende|nächste] (gleichung|[rechen|mathe|haus]aufgabe|rechnung)|folgendes|[die|der|das] (miete|essen|jacke|hose|gehalt)',
+  ];
+}
+
+function createClosings(): string[] {
+  return [
+    'und|aus|ziehen|bilden',
+    // After a split
+    '(pro|je) (person|kopf|nase)|[für] jede[r|n]|jeweils',
+  ];
+}
+
 export function createGermanTable(region: string): WordTable {
-  const answer = '[das|die|der|den] (ergebnis|antwort|lösung|resultat|wert)';
-  const calculate = '[aus|be|er|nach|vor][zu]rechn(e|en|est|et)';
   return {
     decimalSeparator: region === 'CH' ? 'dot' : 'comma',
     numbers: createNumbers(),
@@ -290,29 +344,15 @@ export function createGermanTable(region: string): WordTable {
       'und|dann|danach|anschließend|jetzt|nun|noch|das|das ganze|alles [zusammen]|das ergebnis|zum schluss',
     listJoiners: 'und',
     articles: 'der|die|das|den|dem|des|[der|die] zahl',
-    currencies: { '€': 'euro[s]|eur', $: 'dollar[s]', CHF: 'franken|chf' },
+    currencies: {
+      '€': 'euro[s|nen]|eur|öcken|tacken',
+      $: 'dollar[s]',
+      CHF: 'franken|fränkli|stutz|chf',
+    },
     fillers: 'äh[m]|öh[m]|hm[m]|bitte|halt|eben|doch|denn|eigentlich|einfach|kurz|schnell',
-    leadIns: [
-      'hey|hallo|hi|ok[ay]|also|na|so|äh[m]|und|jetzt|nun|bitte|danke|kurz|schnell|eben|einfach|doch|denn|noch [mal|einmal]|einmal',
-      'eigentlich|genau|ungefähr|etwa|rechner|taschenrechner|sayquals|entschuldigung|[eine|kurze|eine kurze] frage|gern[e]',
-      'was|wieviel[e]|wie|wie (groß|hoch)|welche[s|r|n] [zahl]',
-      '(was|wieviel) [genau] (ist|sind|war|waren|wäre[n]|macht|machen|ergibt|ergeben|gibt|geben|beträgt) [denn|eigentlich] [mal]',
-      'ist|sind|lautet|beträgt|ergibt|macht|bleibt|bleiben|verbleibt|verbleiben|übrig|kommt|[he]raus|dabei|bei|bekomm(e|t|st)|krieg(e|t|st)|erhalte|erhält[st]|hab[e]|es|das',
-      'wenn|nachdem|falls|ich|du|man|wir|sie|mir|uns|für mich',
-      '(kannst|könntest|würdest|können|könnten|würden|weißt|wissen) (du|sie) [mir|uns] [bitte] [mal]|kann[st]|muss|müsste|soll',
-      '(sag[e|en]|verrat[e|en]|nenn[e|en]|zeig[e|en]|gib|geben|hilf|helfen) [sie] [mir|uns] [bitte|doch] [mal]',
-      '([be|er]rechne[n|t|st]|ausrechnen|lös[e|en]|bestimm[e|en]|ermittle|ermitteln|finde|bilde|zieh[e]|nimm) [sie] [mir] [bitte|doch] [mal] [aus]',
-      'hilfe|helfen|helfe|beim|möchte|will|würde|wüsste|brauche|bräuchte|wissen|frage mich|mich (interessiert|würde interessieren)|hätte|lass uns',
-      `${answer} [von|für|auf|zu|aus|der]|[be]antworte [auf]`,
-      '[die|der|diese|dieser|folgende] (gleichung|aufgabe|rechnung|rechenaufgabe)|folgendes',
-    ],
-    closings: [
-      'bitte|danke [schön|dir|sehr]|vielen dank|für (mich|uns)|genau|ungefähr|eigentlich|insgesamt|denn|noch mal|schnell|kurz',
-      'ist|sind|gleich|ergibt|ergeben|macht|machen|gibt|beträgt|lautet|wird|das|was|wieviel|[he]raus|[he]rauskommt|kommt',
-      `[zu] ${calculate}|aus|übrig|bleibt|bleiben|sein|kannst|könntest|würdest|können|ergäbe|wäre|dann`,
-      '[zu] (lösen|sagen|nennen|verraten|bestimmen|ermitteln|ziehen|wissen|helfen|bilden|zeigen|geben|finden)|heraus[zu]finden',
-      answer,
-    ],
+    remainderWords: 'übrig|[ver]bleib(t|en)|[der] rest|(wechsel|rück)geld|zurück',
+    leadIns: [...createConversationWords(), ...createLeadIns()],
+    closings: [...createConversationWords(), ...createClosings()],
     examples: [
       { category: 'basic', transcript: '12 mal 7', expression: '12×7' },
       { category: 'basic', transcript: 'ziehe 18 von 250 ab', expression: '250−18' },

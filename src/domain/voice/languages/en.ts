@@ -128,6 +128,7 @@ function createTerms(): PatternsByFormula {
     'a×b': [
       '{a:percent} [of|out of] {b}',
       '{a:fraction} of {b}',
+      '{a:number} {b:number} -[e]s',
       '{a:percent} (tip|tax|vat|gst|interest|commission) (on|of|for) {b}',
       `(product|multiplication) of ${numbers} {a} (and|with|by) {b}`,
     ],
@@ -135,6 +136,7 @@ function createTerms(): PatternsByFormula {
       `(sum|total|addition) of ${numbers} {a:expression} (and|with) {b}`,
       '{b:percent} (more than|above|on top of|increase (on|of|from)|markup on) {a}',
       '{b:number} (more|greater) than {a}',
+      '{a} (plus|after) [a|an] {b:percent} ([sales] tax|tip|vat|gst|interest|raise|increase|markup|service [charge])',
       '{a} with [a|an] {b:percent} (tip|tax|vat|gst|increase|markup|added [on]|on top|extra|more)',
     ],
     'a−b': [
@@ -174,6 +176,11 @@ function createCommands(): PatternsByFormula {
   const increase = '(increas(e|ing)|rais(e|ing)|mark up|bump up)';
   const decrease = '(decreas(e|ing)|reduc(e|ing)|lower[ing]|discount|cut|mark down)';
   const raise = '(rais(e|ing)|take)';
+  const subject = '(i|we|you)';
+  const gain = '(get|got|gain[ed]|earn[ed]|receive[d]|find|found|make|made|add[ed])';
+  const spend =
+    '(spen(d|t)|pa(y|id)|los(e|t)|use[d] [up]|g(i|a)ve away|withdr(a|e)w|t(ake|ook) (out|away)|subtract[ed])';
+  const people = '[people|persons|friends|guys|kids|of us]';
   return {
     'a+b': [
       `${add} [up|together] {a} (and|with) {b} [up|together]`,
@@ -186,14 +193,23 @@ function createCommands(): PatternsByFormula {
       `${increase} [${it}] by {b:amount}`,
       '{a} (increased|marked up) by {b:amount}',
       '{b} (is|gets) added to {a}',
-      '{a} and {b} [are] (added [up|together]|together|combined|summed|make[s])',
-      "(what is|what's|what are|how much is) {a:number} and {b:number}",
+      '{a} and {b} [are] (added [up|together]|summed|put together)',
+      `{a} [with] [a] (tip|tax|vat|gst|markup|raise|increase) (of|at) {b:percent}`,
+      `put {b:amount} on [top of] {a}`,
+      `[${subject}] ${gain} another {b}`,
+      `[${subject}] ${gain} {b} more`,
+      `[${it}] (go(es|ing)|went|is) up [by] {b:amount}`,
+      `[${subject}] (tip|leave [a]) {b:percent} [tip]`,
     ],
     'a−b': [
       `${subtract} {b} [away|out] (from|out of) {a}`,
       `${subtract} {b:amount} off [of] {a}`,
       `(subtract[ing]|deduct[ing]|remov(e|ing)|tak(e|ing) (away|off)|knock off) [another] {b:amount} [(from|off) ${it}]`,
       `(tak(e|ing)|knock) {b:amount} (off|away) [[from|of] ${it}]`,
+      `[${subject}] ${spend} {b:number} [of (it|that)]`,
+      `[${it}] ((go(es|ing)|went|is) down|drop(s|ped)) [by] {b:amount}`,
+      `[${it}|there] [is|'s|it's|there's] [on sale (for|at)] {b:percent} off`,
+      'change (from|for|out of) {a} [if|when|after] [i|we|you] (spend[ing]|spent|pay[ing]|paid|for) {b}',
       'subtract[ing] {a} (minus|-|by) {b}',
       `from {a} ${subtract} {b} [away]`,
       `${decrease} {a} by {b:amount}`,
@@ -225,16 +241,19 @@ function createCommands(): PatternsByFormula {
       `[take|find] {b:fraction} of ${it}`,
     ],
     'a÷b': [
-      `${divide} {a} [up|evenly|equally] (by|between|among[st]|over|with) {b} [people]`,
+      `${divide} {a} [up|evenly|equally] (by|between|among[st]|over|with) {b} ${people}`,
       `${divide} {a} [up] (in|into) {b} (parts|equal parts|groups|pieces)`,
       'split {a} (in|into) {b}',
-      `${divide} [${it}] (by|between|among[st]) {b} [people]`,
+      `${divide} [${it}] (by|between|among[st]) {b} ${people}`,
       `split {a:number} {b:number} ways`,
       `split [${it}] {b} ways`,
       '{a} split {b} ways',
       '{a} (is|gets) (divided|split) by {b}',
       '{a} (divided|split) (in|into) {b} [equal] (parts|groups|pieces)',
       '{a} divided {b} ways',
+      `[${subject}] ${divide} [${it}|the bill] (between|among[st]) [the] {b} ${people}`,
+      `[${subject}] split [${it}|the bill] {b} ways`,
+      `{a} (divided|split|shared) [evenly|equally] (between|among[st]|by) {b} ${people}`,
       'how many times (does|can|will|would) {b} (go|fit) (in|into) {a}',
       'how many times {b} (goes|fits) (in|into) {a}',
       'how many {b} [s] [are [there]|go|fit] (in|into) {a}',
@@ -242,6 +261,8 @@ function createCommands(): PatternsByFormula {
     ],
     a: [
       `${add} [up|together] {a:sum} [up|together]`,
+      "(what (is|are)|what's|how much (is|are)|tot up|tally [up]) {a:sum}",
+      '{a:sum} (together|altogether|combined|in total|make[s]|come[s] to|add[s] up to|equal[s]|is|are)',
       'multiply[ing] [together] {a:product} [together]',
     ],
     'a^b': [
@@ -262,6 +283,7 @@ function createCommands(): PatternsByFormula {
     ],
     'a×2': `(double|twice) [${it}]`,
     'a×3': `(triple|treble) [${it}]`,
+    '?': '(is|are) {a} (more|greater|less|fewer) than {b}',
     'a÷b×100': [
       '{a} is what percent[age] of {b}',
       '{a} as a percent[age] of {b}',
@@ -271,9 +293,54 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Words that are ignored both before and after the calculation. */
+function createConversationWords(): string[] {
+  return [
+    // Interjections and discourse words
+    'hey|hi|hiya|hello|yo|oi|oh|ooh|ok[ay]|alright|[all] right|righto|so|well|yeah|yes|yep|sure|eh|huh|innit|gosh|damn|ugh',
+    'now|then|just|again|actually|anyway[s]|also|basically|really|even|honestly|seriously|maybe|perhaps|possibly|though',
+    'wait|hang on|hold on|listen|look|come on|go on|by the way|btw|good (morning|afternoon|evening)|(just a|one) (sec|moment)',
+    'quick[ly]|real (quick|fast)|fast|right (now|away)|asap|today|here|there|exactly|precisely|roughly|about|approximately|off hand',
+    // Politeness and terms of address
+    "kindly|thanks [a lot|so much]|thank you [very much|so much]|cheers|ta|sorry|excuse me|pardon [me]|if you (please|don't mind)|be a dear",
+    "mate|buddy|bud|pal|dude|bro|bruh|man|guys|love|dear|darling|honey|hun|sweetie|sweetheart|babe|[my] friend|sir|ma'am|boss|chief|son|yaar|bhai|ji|na|lah",
+    'calculator|sayquals|siri|google|alexa|computer|assistant|phone',
+    // Pronouns and auxiliaries
+    "i|we|you|u|ya|me|us|it|that|this|they|those|these|(i|we|you|it|that|they)'(d|ll|s|ve|re)|i'm|for (me|us)|to (me|us)|my|our|your",
+    'is|are|was|were|be|being|been|am|do[es]|did|will|would|can|could|should|shall|might|must|gonna|going to|supposed to|have|has|had|got',
+    // Questions and results
+    "what|what's|what're|what'd|what'll|whatever|how (much|many)|how much's|(what|which) (number|figure|amount)",
+    'equal[s] [to]|make[s]|made|give[s]|get[s]|(come[s]|came|work[s]|worked|turn[s]|end[s]) [out|up] [to|at|as|with]|amount[s] to|cost[s]|pay[ing]|owe',
+    '[the|a|an|my|our] [final|new|exact|correct|right|grand] (answer|result|solution|value|outcome|total|price|cost|amount|bill|figure|number)',
+    'in total|altogether|all together|all in [all]|all told|overall|in the end|in all',
+    'tell[ing]|show|remind|say|know|think|reckon|wonder[ing]|need[ed]|want[ed]|help|check|double check|confirm|see|find [out]|let me know',
+    'calculat(e|ing)|comput(e|ing)|solv(e|ing)|(work|working|figure|figuring) [this|it|that] out|do the math[s]|any idea|no idea',
+  ];
+}
+
+function createLeadIns(): string[] {
+  return [
+    "and|but|about|how|how about|how to|if|when|suppose|supposing|assuming|imagine|let's|let (us|me)|lemme|gimme|wanna|gotta",
+    '(able|possible|trying|try|need|want|wanted|like|love|have|got|happen|how|going|struggling|you|me) to|mind|curious|go ahead and|try|trying',
+    "forgot|forget|(can't|cannot|don't) (remember|recall|know|figure out|work out)|remember|recall|ask[ing]|stuck on|(help|hand|helping) [me|us] [with|out]|some help [with]|a hand with",
+    'solve for|resolve|evaluate|determine|simplify|figure|crunch|take|start(ing|ed) with|start [off] with|run|type in|punch in|enter|look up|happens',
+    '[the|an] (answer|result|solution|value|outcome|total) (to|of|for)|(get|have|end up with) (for|from|after|by)|after',
+    '[the|this|that|a|another|my] [following|next] [simple|quick|little|easy] [math[s]|homework] (equation|problem|question|calculation|expression|math[s]|homework) [of|for|on|says]',
+    '(this|another|next|quick|easy) one|one more [thing|time]|this sum|the following|do me a favo[u]r [and]',
+    '[the|my|our|a] (meal|dinner|lunch|check|tab|item|rent|salary|budget|balance|shirt|jacket|ticket) (is|was|costs|comes to|came to)',
+  ];
+}
+
+function createClosings(): string[] {
+  return [
+    'and|or what|out|at|if you (can|could|would)|leave[s]|add[s] up to|one more time|once more',
+    // After a split
+    'each|apiece|(per|a|each) (person|head)|for each [of us]|each of us|everyone|everybody',
+  ];
+}
+
 export function createEnglishTable(region: string): WordTable {
   const bracket = '(bracket[s]|paren[s]|parenthes(is|es))';
-  const answer = '[the|an] (answer|result|solution|value|total|outcome)';
   return {
     decimalSeparator: region === 'ZA' ? 'comma' : 'dot',
     numbers: createNumbers(),
@@ -291,7 +358,7 @@ export function createEnglishTable(region: string): WordTable {
         ...(region === 'IN' ? ['by'] : []),
       ],
     },
-    openParentheses: `(open[ing]|left|start|begin) [a|the] ${bracket}|${bracket} [open]|[the] quantity [of]`,
+    openParentheses: `(open[ing]|start|begin) [a|the] ${bracket}|(left ${bracket})|${bracket} [open]|[the] quantity [of]`,
     closeParentheses: `(clos(e|ed|ing)|right|end) [the] ${bracket}|${bracket} [close[d]]`,
     terms: createTerms(),
     commands: createCommands(),
@@ -304,40 +371,16 @@ export function createEnglishTable(region: string): WordTable {
     currencies: {
       $: 'dollar[s]|buck[s]|usd',
       '€': 'euro[s]',
-      '£': 'quid',
+      '£': region === 'US' ? 'quid' : 'quid|pound[s]',
+      R: 'rand',
       '₹': 'rupee[s]|rs',
       '¥': 'yen',
     },
-    fillers: 'um[m]|uh[m]|er[m]|ah|hm[m]|like|you know|let me see|let us see|please',
-    leadIns: [
-      'hey|hi|hello|ok[ay]|alright|so|well|um|uh|er|hmm|and|now|please|kindly|just|quick[ly]|again',
-      'calculator|sayquals|excuse me|sorry|[a] [quick] [math[s]] question|exactly|roughly|about|approximately',
-      "what('s|'re| is| are| was| does| do| would| will| about)|what|how (much|many) [is|are|does|do|would|will]|how about",
-      '(can|could|would|will|do|did) (you|u)|(are you|would you be) able to|would you mind|is it possible to',
-      "(i|we) (need|want|would like|have|am trying|forgot|wonder|was wondering|am wondering) [you] [to]|i'd like [you] to|i'm (trying to|wondering|curious)",
-      "let('s| us| me)|help [me|us] [with|to|out]|[some] help with|go ahead and|try [to]|do you happen to",
-      'how (do|can|would|should) (i|you|we)|how to|any idea',
-      '(tell|show|give|get|find|remind) (me|us)|telling me|let me know|for me',
-      'calculat(e|ing)|comput(e|ing)|solv(e|ing) [for]|resolve|evaluate|determine|simplify|check|find [out]|know|see|say|get|do|take|start with',
-      '(work[ing]|figur(e|ing)) [this|it] out|figure',
-      `${answer} [to|of|for|is]`,
-      '[the|this|that|a] [following] [simple|quick] [math[s]] (equation|problem|question|calculation|expression|math[s]) [of|for|on]',
-      'this [one|sum]|the following|solve (this|it)|do [the|some] math[s]|crunch|(what|which) (number|figure|amount) [is]',
-      '[all] right|yo|oh|ah|yeah|yes|listen|look|wait|hang on|actually|anyway|also|by the way|real quick|mate|buddy|good (morning|afternoon|evening)',
-      'siri|google|alexa|computer|assistant|one more [thing]|another one|(i have|got) (a question|one) [for you]|remember|happen to know',
-      '[do] (you|i|we) (get|have|end up with) [left] (when|if|for|from|after|by)',
-      '(left [over]|remaining|remains) [when|if|after]',
-      '(when|if) [you|i|we]|you|i|we|it|happens (when|if)',
-    ],
-    closings: [
-      'please|thanks|thank you|for (me|us)|again|now|then|exactly|quickly|real quick|altogether|[in] total|ok[ay]',
-      'is|are|be|equal[s] [to]|make[s]|give[s] [me|you|us]|(come[s]|work[s]|add[s]) [out|up] [to|at|as]|would be|will be',
-      "what|how (much|many)|what's|is (it|that)|[does|would] (that|it) (make|equal|be|come to)",
-      '[and] what (do|would|will) (i|you|we) (get|have)',
-      `[and] [what is|what's|tell me|give me|show me] ${answer}`,
-      '(can|could|will|would) you|calculate [it|that]|what is (it|that)|cheers|mate|buddy|if you (can|could|would|please)',
-      '(real|really) (quick|fast)|right now|do you know|anyway|approximately|roughly|left [over]|what number|all together',
-    ],
+    fillers:
+      'um[m]|uh[m]|er[m]|ah|hm[m]|like|you know|let me (see|think)|lets see|please|say|just|exactly',
+    remainderWords: 'left [over|with]|remain[s|ing]|[my|the] change',
+    leadIns: [...createConversationWords(), ...createLeadIns()],
+    closings: [...createConversationWords(), ...createClosings()],
     examples: [
       { category: 'basic', transcript: '12 times 7', expression: '12×7' },
       { category: 'basic', transcript: 'subtract 18 from 250', expression: '250−18' },

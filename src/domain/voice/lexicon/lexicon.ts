@@ -15,6 +15,7 @@ export interface LexiconEntry {
   /** The table spells it with an inner space or hyphen. */
   isMultiword: boolean;
   isFiller?: boolean;
+  isRemainderWord?: boolean;
   currency?: string;
 }
 

@@ -21,7 +21,9 @@ const WRITTEN_FRACTION = /(\d{1,3})[/⁄](\d{1,3})(?![\d/^%]|[.,]\d)/y;
 export class TokenLattice {
   /** The indexes at which a token can start, ascending, followed by the text's length. */
   readonly startIndexes: readonly number[];
+  /** These two read the longest word at each position. */
   readonly currencyCount: number;
+  readonly hasRemainderWord: boolean;
   private readonly patternWordStarts = new Set<number>();
   private readonly tokensByStart = new Map<number, readonly Token[]>();
 
@@ -45,7 +47,9 @@ export class TokenLattice {
           this.patternWordStarts.add(start);
       });
     this.startIndexes = startIndexes.reverse();
-    this.currencyCount = this.findCurrencies().size;
+    const entries = this.findLongestEntries();
+    this.currencyCount = new Set(entries.flatMap(({ currency }) => currency ?? [])).size;
+    this.hasRemainderWord = entries.some(({ isRemainderWord }) => isRemainderWord === true);
   }
 
   /** False when the text is empty or holds an unknown word. */
@@ -78,22 +82,16 @@ export class TokenLattice {
     return entry.elementIds.length > 0 && (entry.isPrefix || this.isBoundary(end));
   }
 
-  /** Returns the currencies that the text names, reading the longest word at each position. */
-  private findCurrencies(): Set<string> {
-    const currencies = new Set<string>();
-    const hasCurrency = (start: number): boolean =>
-      this.getTokens(start).some(({ entry }) => entry.currency !== undefined);
-    if (!this.startIndexes.some(hasCurrency)) return currencies;
+  private findLongestEntries(): LexiconEntry[] {
+    const entries: LexiconEntry[] = [];
     let coveredEnd = 0;
-    for (const start of this.startIndexes) {
-      if (start < coveredEnd || (start > 0 && !this.isBoundary(start))) continue;
+    this.startIndexes.forEach((start) => {
+      if (start < coveredEnd || (start > 0 && !this.isBoundary(start))) return;
       const tokens = this.getTokens(start).filter(({ end }) => this.isBoundary(end));
       coveredEnd = Math.max(coveredEnd, ...tokens.map(({ end }) => end));
-      for (const { entry, end } of tokens) {
-        if (end === coveredEnd && entry.currency !== undefined) currencies.add(entry.currency);
-      }
-    }
-    return currencies;
+      for (const { entry, end } of tokens) if (end === coveredEnd) entries.push(entry);
+    });
+    return entries;
   }
 
   private isUsable(token: Token, start: number): boolean {

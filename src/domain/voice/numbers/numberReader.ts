@@ -89,7 +89,14 @@ export class NumberReader {
     const digits = last.previous === null ? last.digits : undefined;
     const expression =
       digits === undefined ? formatNumber(sumAddends(last, this.table)) : createAtom(digits);
-    this.results.push({ expression, kind: isOrdinal ? 'ordinal' : 'number', end, cost });
+    const penalty =
+      last.digits !== undefined && last.previous !== null ? COSTS.digitsAfterWords : 0;
+    this.results.push({
+      expression,
+      kind: isOrdinal ? 'ordinal' : 'number',
+      end,
+      cost: cost + penalty,
+    });
   }
 
   private addWithScales(last: Addend, end: number, cost: number): void {
@@ -103,7 +110,7 @@ export class NumberReader {
     if (!isPlainInteger(cardinal) || !this.cardinals.hasTail(end)) return;
     this.addDecimals(last, this.cardinals.findWords(end, 'decimalPoint'), cost);
     const ambiguousPoints = this.cardinals.findWords(end, 'ambiguousDecimalPoint');
-    this.addDecimals(last, ambiguousPoints, cost + COSTS.linkedNumber);
+    this.addDecimals(last, ambiguousPoints, cost + COSTS.doubtfulDecimal);
     for (const fraction of this.readMixedFractions(end)) {
       const mixedNumber = appendMixedFraction(last, fraction.value, this.table);
       const fractionCost = fraction.cost - COSTS.number;
@@ -186,7 +193,11 @@ export class NumberReader {
       if (!cardinals.hasTail(cardinal.end) || !isPlainInteger(cardinal)) continue;
       const first = cardinals.toIntegerMatch(cardinal);
       for (const { word, end } of cardinals.findWords(first.end, 'denominator')) {
-        addFraction(first.value, word.value.numerator, end, COSTS.number);
+        // "twenty fifth" is an ordinal, not 20÷5.
+        const isOrdinal =
+          first.value > word.value.numerator &&
+          cardinals.read(start).some((other) => other.isOrdinal && other.end === end);
+        if (!isOrdinal) addFraction(first.value, word.value.numerator, end, COSTS.number);
       }
       for (const link of cardinals.findWords(first.end, 'numeratorLink')) {
         for (const { value, end } of cardinals.readIntegers(link.end)) {

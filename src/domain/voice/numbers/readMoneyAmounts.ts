@@ -26,7 +26,8 @@ export function readMoneyAmounts(
       const total = units * SUBUNITS_PER_UNIT + value;
       for (const name of cardinals.findWords(end, 'currencySubunit'))
         addAmount(total, name.end, COSTS.number);
-      if (!needsName && value >= MIN_UNNAMED_SUBUNITS) addAmount(total, end, COSTS.unnamedSubunits);
+      if (!needsName && value >= MIN_UNNAMED_SUBUNITS)
+        addAmount(total, end, COSTS.number + COSTS.doubtfulDecimal);
     }
   };
 

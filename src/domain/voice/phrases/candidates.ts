@@ -6,14 +6,16 @@ import type { Expression } from './expression';
  * fewest implied parentheses.
  */
 export const COSTS = {
-  // "3 euros 49" yields to any reading as two operands.
-  unnamedSubunits: 300,
+  // "3 euros 49" and "3 con 5" yield to any reading as two operands.
+  doubtfulDecimal: 200,
   number: 100,
   // A second number joined by a word that phrases use too. Cheaper than a second operand.
   linkedNumber: 70,
   // A phrase applied to the last result, other than a leading operator.
   continuation: 50,
   homophone: 30,
+  // "mie 14" yields to a lead-in that ends with the same word.
+  digitsAfterWords: 25,
   phrase: 10,
   improperFraction: 7,
   leadingOperator: 5,
