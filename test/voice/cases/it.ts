@@ -47,6 +47,13 @@ export const ITALIAN_CASES: LanguageCases = {
       ['le tre e mezza', null],
       ['4 metri più 2', null],
       ['3 volte più di 10', null],
+      ["aspetta zio dimmi un po' quanto viene 14 per ehm 6", '14×6'],
+      ['3 euro e 20 centesimi per 4', '3.20×4'],
+      ['ho 90 euro e ne spendo 34 quanto mi resta', '90−34'],
+      ['siamo in 5 e il conto è di 135 quanto a testa', '135÷5'],
+      ['togli il 10% di sconto da 70', '70−10%'],
+      ['47 diviso 5 quanto avanza', null],
+      ['il 12 per cento di', null],
     ],
   },
 };

@@ -42,6 +42,13 @@ export const PORTUGUESE_CASES: LanguageCases = {
       ['às três e meia', null],
       ['4 metros mais 2', null],
       ['5 dólares mais 3 reais', null],
+      ['opa cara me fala aí quanto que dá 14 vezes tipo 6', '14×6'],
+      ['3 reais e 20 centavos vezes 4', '3.20×4'],
+      ['tinha 90 gastei 34 quanto sobrou', '90−34'],
+      ['racha 135 por 5', '135÷5'],
+      ['tira 10% de desconto de 70', '70−10%'],
+      ['47 dividido por 5 sobra quanto', null],
+      ['12% de', null],
     ],
     'pt-PT': [
       ['dezassete mais dezanove', '17+19'],

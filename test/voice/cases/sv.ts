@@ -49,6 +49,13 @@ export const SWEDISH_CASES: LanguageCases = {
       ['halv tre', null],
       ['kvart över tre', null],
       ['4 meter plus 2', null],
+      ['vänta kompis vad blir typ 14 gånger öh 6 nu igen', '14×6'],
+      ['3 kronor och 20 öre gånger 4', '3.20×4'],
+      ['jag har 90 kr och handlar för 34 hur mycket har jag kvar', '90−34'],
+      ['5 personer delar på 135', '135÷5'],
+      ['är 9 mer än 4', null],
+      ['är 9 större än 4', null],
+      ['47 delat med 5 hur mycket blir kvar', null],
     ],
   },
 };

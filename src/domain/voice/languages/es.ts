@@ -1,6 +1,10 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
+const SURCHARGE =
+  '(iva|igv|impuesto[s]|propina|servicio|recargo|aumento|incremento|subida|interés[es]|comisión|margen|ganancia)';
+const DISCOUNT = '(descuento|rebaja|reducción|dto)';
+const SHARES = '(personas|amig(o|a)s|niños|hijos|hermanos|compañeros|socios|partes [iguales])';
 const OF = '(de|del)';
 
 function createNumbers(): NumberTable {
@@ -104,6 +108,7 @@ function createNumbers(): NumberTable {
     }),
     fractions: { '1/2': 'medio' },
     offsetsAfter: { '1/2': 'y media', '1/4': 'y cuarto' },
+    currencySubunits: 'céntimo[s]|centavo[s]|cts',
     mixedNumberJoiners: 'y|con|(entero[s]|unidad[es]) [y|con]',
   };
 }
@@ -111,9 +116,6 @@ function createNumbers(): NumberTable {
 function createTerms(): PatternsByFormula {
   const numbers = '[los [dos|tres] números]';
   const raised = '[elevad(o|a)[s]]';
-  const surcharge =
-    '(iva|impuesto[s]|propina|recargo|aumento|incremento|subida|interés[es]|comisión)';
-  const discount = '(descuento|rebaja|reducción)';
   return {
     'a^2': [`{a} ${raised} al cuadrado`, '{a} cuadrado', `cuadrado ${OF} {a}`],
     'a^3': [`{a} ${raised} al cubo`, `cubo ${OF} {a}`],
@@ -140,8 +142,8 @@ function createTerms(): PatternsByFormula {
     'a%×b': [`{a:number} por cien ${OF} {b}`, '{a:number} (por ciento|%) sobre {b}'],
     'a×b': [
       `{a:percent} ${OF} {b}`,
-      `{a:percent} de ${surcharge} (${OF}|sobre|en|para) {b}`,
-      `${surcharge} ${OF} {a:percent} (${OF}|sobre|en|para) {b}`,
+      `{a:percent} de ${SURCHARGE} (${OF}|sobre|en|para) {b}`,
+      `${SURCHARGE} ${OF} {a:percent} (${OF}|sobre|en|para) {b}`,
       `{a:fraction} ${OF} {b}`,
       `(producto|multiplicación) (${OF}|entre) ${numbers} {a:expression} (y|con) {b}`,
     ],
@@ -150,17 +152,17 @@ function createTerms(): PatternsByFormula {
       '{b} más que {a}',
       '{b:percent} (más|de aumento|de incremento|de recargo) (de|sobre) {a}',
       `[un] (aumento|incremento|recargo) ${OF} {b:percent} (de|sobre|en|a) {a}`,
-      `{a} (con|más) {b:percent} ([de] ${surcharge}|más|extra)`,
-      `{a} (con|más) [el|la|un[a]] ${surcharge} (${OF}|al) {b:percent}`,
+      `{a} (con|más) {b:percent} ([de] ${SURCHARGE}|más|extra)`,
+      `{a} (con|más) [el|la|un[a]] ${SURCHARGE} (${OF}|al) {b:percent}`,
     ],
     '|a−b|': `diferencia [[que] hay] entre ${numbers} {a:expression} y {b}`,
     'a−b': [
       `(diferencia ${OF}|resta (entre|${OF})) ${numbers} {a:expression} (y|menos) {b}`,
       '{b} menos que {a}',
-      `{b:percent} (de ${discount}|menos) (${OF}|sobre|en|a|para) {a}`,
-      `[un[a]] ${discount} ${OF} {b:percent} (${OF}|sobre|en|a|para) {a}`,
-      `{a} (con|menos|al) {b:percent} ([de] ${discount}|menos|off)`,
-      `{a} (con|menos|tras) [el|la|un[a]] ${discount} ${OF} {b:percent}`,
+      `{b:percent} (de ${DISCOUNT}|menos) (${OF}|sobre|en|a|para) {a}`,
+      `[un[a]] ${DISCOUNT} ${OF} {b:percent} (${OF}|sobre|en|a|para) {a}`,
+      `{a} (con|menos|al) {b:percent} ([de] ${DISCOUNT}|menos|off)`,
+      `{a} (con|menos|tras) [el|la|un[a]] ${DISCOUNT} ${OF} {b:percent}`,
     ],
     'a÷b': [
       `(cociente|división|razón) (${OF}|entre) ${numbers} {a:expression} (y|entre|por|sobre) {b}`,
@@ -194,15 +196,15 @@ function createTerms(): PatternsByFormula {
 
 function createCommands(): PatternsByFormula {
   // Object pronouns attach to the verb: súmale, divídemelo.
-  const pronouns = '[me][le|lo|la]';
+  const pronouns = '[me|nos][le|les|lo|la]';
   const conjugateAr = (stems: string): string =>
-    `${groupForms(stems)}(a|as|o|e|es|ar|ad|amos|emos|ando)${pronouns}`;
+    `${groupForms(stems)}(a|as|o|e|es|ar|ad|amos|emos|ando|aría[s]|an)${pronouns}`;
   const conjugateIr = (stems: string): string =>
     `${groupForms(stems)}(e|es|o|a|as|í|ir|id|imos|amos|iendo)${pronouns}`;
-  const subject = '[se] [le|lo|les]';
+  const subject = '[si|yo|si yo] [se|me] [le|lo|les]';
   const it = '(eso|esto|todo [eso]|(el|ese) (resultado|total))';
   const toIt = '(a (eso|esto)|al (resultado|total)|de (eso|esto)|del (resultado|total))';
-  const add = `(${conjugateAr('sum|agreg[u]|adicion')}|${conjugateIr('añad')})`;
+  const add = `(${conjugateAr('sum|agreg[u]|adicion|junt')}|${conjugateIr('añad')})`;
   const subtract = `(${conjugateAr('rest|quit|desc(ue|o)nt')}|sustra(e|er|iga|igo)|deduc(e|ir))`;
   const multiply = conjugateAr('multipli(c|qu)');
   const divide = conjugateIr('divid|[re]part');
@@ -210,12 +212,18 @@ function createCommands(): PatternsByFormula {
   const decrease = `(${conjugateAr('[re]baj')}|${conjugateIr('redu(c|zc)|disminu[y]')})`;
   const raise = conjugateAr('elev');
   const participle = '(o|a)[s]';
-  const shares = '[personas|partes [iguales]]';
+  const shares = `[${SHARES}]`;
   return {
     'a+b': [
       `${add} {a} (y|con) {b}`,
+      '(cuánto[s]|qué [número]) (es|son) {b:operand} más que {a}',
       `(${add}|${increase}) {b} (a|al) {a}`,
-      `${add} {b:percent} de (iva|impuesto[s]|propina) (a|al) {a}`,
+      `(${add}|${increase}) {b:percent} de ${SURCHARGE} (a|al|sobre) {a}`,
+      `${add} [el|la|un[a]] ${SURCHARGE} ${OF} {b:percent} (a|al|sobre) {a}`,
+      `(a|al) {a} [si] [le] ${add} {b:percent} de ${SURCHARGE}`,
+      `${subject} ${add} {b:percent} de ${SURCHARGE}`,
+      `${subject} ${add} [el|la] ${SURCHARGE} ${OF} {b:percent}`,
+      `${subject} ${increase} {b:percent}`,
       `${add} (a|al) {a} {b}`,
       `(a|al) {a} ${subject} (${add}|${increase}) {b} [más]`,
       `${subject} ${add} [otros] {b} [más] [${toIt}]`,
@@ -223,13 +231,18 @@ function createCommands(): PatternsByFormula {
       `${increase} {a} un {b:percent}`,
       `${increase} [${it}] (en|un) {b:amount}`,
       `{a} (aumentad|incrementad)${participle} (en|un) {b:amount}`,
-      '(cuánto[s]) (es|son|suman|hacen|da|dan) {a:number} y {b:number}',
-      '{a:number} y {b:number} (son|suman|hacen|sumados|cuánto (es|son|suman))',
+      '{a:number} y {b:number} [sumados|juntos]',
     ],
     'a−b': [
       `${subtract} {b} (${OF}|a|al) {a}`,
+      `(${subtract}|${decrease}) {b:percent} de ${DISCOUNT} (${OF}|a|al|sobre) {a}`,
+      `${subtract} [el|un] ${DISCOUNT} ${OF} {b:percent} (${OF}|a|al|sobre) {a}`,
+      `(a|al) {a} [si] [le] ${subtract} {b:percent} de ${DISCOUNT}`,
+      `${subject} ${subtract} {b:percent} de ${DISCOUNT}`,
+      `${subject} ${decrease} {b:percent}`,
       `(${decrease}|saca[r]le) {b} (a|al) {a}`,
       `${conjugateAr('rest')} {a} (menos|y|con|-) {b}`,
+      '(cuánto[s]|qué [número]) (es|son) {b:operand} menos que {a}',
       `${subtract} (a|al|${OF}) {a} {b}`,
       `(${OF}|a|al) {a} ${subject} (${subtract}|${decrease}|sac(o|a|as|amos|ale)) {b}`,
       `${subject} ${conjugateAr('rest|quit|desc(ue|o)nt')} [otros] {b} [${toIt}]`,
@@ -249,7 +262,8 @@ function createCommands(): PatternsByFormula {
     'a÷b': [
       `${divide} {a} (entre|por|en|para|sobre|con) {b} ${shares}`,
       `${subject} ${divide} [${it}] (entre|por|en|para) {b} ${shares}`,
-      `{a} [dividid${participle}|repartid${participle}] (entre|en) {b} (personas|partes [iguales])`,
+      `{a} [dividid${participle}|repartid${participle}] (entre|en|para) {b} ${SHARES}`,
+      '{a} a (dividir|repartir) (entre|por|en) {b}',
       'cuántas veces (cabe|entra|está|va) {b} en {a}',
       'cuántas veces {b} (cabe|entra|está) en {a}',
     ],
@@ -287,6 +301,10 @@ function createCommands(): PatternsByFormula {
     ],
     // The fraction may be an amount or a share of {a}. Both readings tie, so it is refused.
     'a−a×b': `${subtract} {b:fraction} (${OF}|a|al) {a}`,
+    '?': [
+      '(es|son) {a:operand} (más|menos) que {b}',
+      '(esta|la siguiente) (resta|multiplicación|división) {a:number} y {b:number}',
+    ],
     'a÷b×100': [
       'qué (porcentaje|tanto por ciento) de {b} (es|son|representa) {a}',
       'qué (porcentaje|tanto por ciento) (es|son|representa) {a} (de|sobre) {b}',
@@ -295,15 +313,109 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const subject = '[y|pero|y si|si] [yo] [me|le|les]';
+  const have = '(tengo|tenía|tienes|tenés|tenemos|teníamos|llevo|llevaba|traigo|traía|había)';
+  const spend =
+    '([he|hemos] (gast|pag[u]|prest|regal|us)(o|e|as|amos|ado)|doy|di|pierdo|perdí|vendo|vendí)';
+  const receive =
+    '(gan(o|é|as|amos)|cobr(o|é|amos)|recib(o|í|es|imos)|dan|dieron|pagan|regalan|meto|ingreso)';
+  const remains = '[cuánto|qué] [me|nos|te] (queda|sobra)[n]';
+  const change =
+    '(cuánto [me] (devuelven|dan de (cambio|vuelt(o|a))|tienen que devolver)|[cuánto es|cuál es] [el|la|mi] (cambio|vuelt(o|a))|cuánto de (cambio|vuelt(o|a)))';
+  const note = '[un billete de]';
+  const total = '([cuánto (es|sale|pago|queda)] en total|cuánto pago)';
+  const apply =
+    '((pon|ponga|poner|aplica[r]|aplique|mete[r]|carga[r])[me][le]|[se] [le] (pongo|pones|ponemos|aplico|aplicas|meto|cargo))';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b}`,
+      `de [mis] {a} [me|le] ${spend} {b}`,
+      `${spend} {b:number} de [mis|los] {a:number} ${remains}`,
+      `${remains} de {a} (si [me] ${spend}|después de (gastar|pagar)) {b:number}`,
+      `${remains} de {a} (con|tras|después de) {b:percent} de ${DISCOUNT}`,
+      `${change} de ${note} {a} (si (pago|gasto|cuesta|son)|por|para) {b}`,
+      `(pago|pagué) con ${note} {a:number} (y (son|cuesta|costó|es)|algo de|una compra de) {b:number} [${change}]`,
+      `(pago|pagué|son|cuesta) {b:number} [y (pago|pagué)] con ${note} {a:number} ${change}`,
+      '[le|me] falta[n] (a|de) {b} para [llegar a] {a}',
+      '[me] falta[n] para [llegar a] {a} si tengo {b}',
+      '{b:number} para [llegar a] {a:number} cuánto [me|le] falta',
+      `{a} [y|si] (tiene[n]|me hacen|le hacen|me dan|hay|está con) {b:percent} de ${DISCOUNT}`,
+      `{a} [y|si] (tiene[n]|me hacen|le hacen|me dan|hay) un[a] ${DISCOUNT} ${OF} {b:percent}`,
+      '{a} [y] [está] rebajad(o|a)[s] [al] {b:percent}',
+      `(${apply}|haz[me][le]) {b:percent} de ${DISCOUNT} (a|al|sobre|en) {a}`,
+      `(${apply}|haz[me][le]) un[a] ${DISCOUNT} ${OF} {b:percent} (a|al|sobre|en) {a}`,
+    ],
+    // The second number may be cents or a second amount.
+    '?': '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number}',
+    'a+b': [
+      '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number} (euro[s]|€|dólar[es]|peso[s])',
+      `${have} {a} ${subject} ${receive} [otros] {b} [más]`,
+      `{a} [y|si] (dejo|dejamos|dejando) {b:percent} de propina ${total}`,
+      `{b:percent} de ${SURCHARGE} (de|sobre) {a} ${total}`,
+      `${apply} {b:percent} (de ${SURCHARGE}|más|encima) (a|al|sobre) {a}`,
+      `${apply} [un[a]|el] ${SURCHARGE} ${OF} {b:percent} (a|al|sobre) {a}`,
+      '{a:number} con {b:number} (sumados|juntos)',
+      `(a|al) {a} [si] ${apply} {b:percent} [más|de ${SURCHARGE}]`,
+    ],
+    'a+b+c': '{a:number} (y|,) {b:number} y {c:number} [sumados|juntos]',
+    'a×b':
+      '{a:number} (artículos|entradas|boletos|billetes|paquetes|botellas|cajas|menús|cafés|unidades|piezas|personas) (a|de) {b:number} [la (unidad|pieza)]',
+    'a÷b': [
+      `(somos|éramos) {b:number} [${SHARES}] [y] (la cuenta (es|fue) [de]|son|para (pagar|repartir)|(hay|tenemos) que pagar) {a}`,
+      `{a} [y] (somos|éramos) {b:number} [${SHARES}]`,
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    'ah|ay|oh|uy|uf|ey|hey|ea|epa|ojo|che|órale|ándale|híjole|caray|joder|jo|ostras|hostia|vaya|anda|ande|venga|va|vamos|dale|ya|sí|claro|ok[ay|ey]|vale|listo|perfecto|genial|este|po|pe|nomás|no más',
+    'hola|buenas [tardes|noches]|buen[os] día[s]|qué (tal|onda)|oye|oiga|oí|mira|mire|escucha[me]|escuche|espera[te|me]|espere|fíjate|perdona|perdone|perdón|disculp(a|e)[me]',
+    'calculadora|sayquals|siri|google|asistente|tí(o|a)|hij(o|a)|hijit(o|a)|mij(o|a)|mijit(o|a)|niñ(o|a)|nen(e|a)|chic(o|a)|chaval|muchach(o|a)|joven|amig(o|a)|herman(o|a)|mano|bro|colega|macho|hombre|mujer|jefe|señor[a|ita]|mamá|papá|abuel(o|a)|profe|maestro',
+    'güey|wey|we|compa|compadre|carnal|cuate|parce[ro]|pana|chamo|bolud(o|a)|loco|flaco|viejo|pibe|weón|huevón|causa|mae|guap(o|a)|maj(o|a)|cariño|cielo|corazón|querid(o|a)|[mi] (amor|vida|rey|reina|niño|niña|hijo|hija)|mí(o|a)',
+    // Discourse words and politeness.
+    'bueno|bien|pues nada|o sea|en plan|es que|entonces|ahora|ahorita|mismo|pero|así|aquí|acá|ahí|también|además|en fin|total|por cierto|de hecho|la verdad|en realidad|realmente|acaso|por (casualidad|curiosidad|ejemplo|ahí)|otra vez|de nuevo',
+    'rápido|rapidito|rápidamente|deprisa|de una vez|exactamente|aproximadamente|más o menos|solo|solamente|simplemente|un (momento|momentito|poco|poquito|segundito)|tantito|de cabeza',
+    '[muchas|muchísimas] gracias|(para|por) mí|please|plis|si (eres|es|fueras|fuera) tan amable|sé buen(o|a)|(haz|hazme|haces|hacés|haceme|haga|hágame|hace|harías|haría) (el|un) favor|te lo (pido|ruego|agradezco)|si (puedes|puede|podés|se puede|no (te|le) importa|no es molestia)',
+    'en total|al final|por todo|en conjunto|cada (uno|una|quien)|(a|para) cada (uno|una|quien)|por (persona|cabeza|barba)',
+    // Questions, pronouns and verbs.
+    '[a|en|de|como] cuánt(o|a)[s]|cuál[es]|[a|en] qué [número]|cómo|lo que|eso|esto|yo|tú|usted|vos|me|te|nos|se|le|lo',
+    'es|son|era[n]|ser|será[n]|sería[n]|sea|está|da[n]|dar[á|ía]|dio|hace[n]|haría[n]|sale[n]|salir|saldr(á|ía)[n]|salió|vale[n]|resulta[n]|qued(a|an|ar|ará|arán|aría|arían|ó|o)|equivale[n] [a]|asciende [a]|suman|representa[n]|igual [a]|viene (siendo|a ser)|(va|van|voy|vamos) a (ser|dar|salir|quedar|costar|pagar)',
+    'cuesta[n]|costar[á|ía]|pag(o|a|ar|amos|aría|aré)|toca[n|ría]|tocamos|debo|obtengo|obtiene[s]|obtenemos|tengo|tenemos|tendr(é|ía)|hay|llevo|pasa',
+    'pued(e|es|o|en)|podés|podr(ía|ías|ás|á)|pudiera[s]|quier(o|es|e)|querés|quisiera|querría|quería|gustaría|necesit(o|aba|aría|amos)|ocupo|deseo|pregunt(o|aba|ar|arte)|sabe[s|r]|sabría[s]|conoce[s|r]|crees|acuerdas|acordás|recuerdas|ver|veamos',
+    '(di|diga|digas|dices|dice|decí|decís|decir|dirías|diría|da|das|des|dar|muestra|mostrar|indica|indique|indicar|recuerda|cuenta|ayud(a|as|e|es|ar|arías)|explica|confirma)[me|nos][lo]',
+    '(calcul(a|as|e|es|o|ar|amos|emos|arías)|resuelv(e|es|a|as|o)|resolv(é|és|er)|haz|haga[s]|hacé[s]|hacer|hago|halla[r]|encuentra|encontrar|averigua[r]|determina[r]|obtén|obtener|busca[r]|comprueba|comprobar|checa[r]|chequea[r]|revisa[r]|verifica[r]|evalúa|realiza[r])[me|nos][lo]',
+    '[el|la|un|una|mi] [nuevo] (resultado|respuesta|solución|valor|total|precio|importe|monto) [exact(o|a)|final|total|a pagar]',
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    'chic(o|a)s|y|si|cuando|al|después de|tras|luego [de]|supón|supongamos|pongamos|ponle que|imagina[te]|tom(a|as|o|ar)|cog(e|es|er)|agarra[r]|empieza con|(saca[s|r]|saque[s]|extrae[r])[me|nos]',
+    '[una|otra] (pregunta|preguntita|duda|consulta|cosa|cosita) [rápida]|no (sé|me acuerdo|recuerdo|me sale)|(tengo|tenemos|hay) que|curiosidad [por]|vamos a|voy a|posible|favor de|(el|un) favor de|(haz|hazme|haces|haga|hágame|hace|harías|haría) el favor de|tan amable de|estoy (intentando|tratando de)',
+    'ayud(a|as|e|es|ar|arías)[me|nos] (a|con)|(echa|echas|echar|das|da)[me] una mano [con]|(responde[r]|contesta[r])[me] [a]|idea de|para (la tarea|los deberes)',
+    `[el|la|un|una] (resultado|respuesta|solución|valor|total) [exact(o|a)] (${OF}|a|al|para)`,
+    `[el|la|est(e|a)|un[a]] [siguiente] (cálculo|cuenta|cuentita|operación|ecuación|problema|expresión) [matemátic(o|a)|de matemáticas] [${OF}]|lo siguiente|(esta|la siguiente) (suma|resta|multiplicación|división)`,
+    '[el|la|un[a]|unos|unas|mi|est(e|a)] (precio|cuenta|factura|alquiler|renta|sueldo|salario|presupuesto|artículo|cena|comida|camisa|camiseta|chaqueta|abrigo|vestido|pantalón|zapatos|zapatillas|bolso|tele|móvil|celular) [es|era|fue] [de|a]|algo (de|que)',
+    'dé[me|nos]',
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'a pagar|en (el bolsillo|la cartera)|(ponemos|pone) cada uno'];
+}
+
 export function createSpanishTable(region: string): WordTable {
   const hasDecimalDot = ['DO', 'GT', 'HN', 'MX', 'NI', 'PA', 'PE', 'PR', 'SV', 'US'].includes(
     region,
   );
   const decimalPoint = hasDecimalDot ? 'punto' : 'coma';
   const bracket = '[el|un|de|del] paréntesis';
-  const answer = '[el|la|un|una] (resultado|respuesta|solución|valor|total)';
-  const equals =
-    '(es|son|era[n]|será[n]|sería[n]|da[n]|daría|hace[n]|sale[n]|vale[n]|resulta|queda[n]|quedaría|equivale[n]|suman|representa)';
   return {
     decimalSeparator: hasDecimalDot ? 'dot' : 'comma',
     numbers: createNumbers(),
@@ -323,30 +435,28 @@ export function createSpanishTable(region: string): WordTable {
       'paréntesis (cerrado|derecho|de cierre)',
     ],
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands()),
     connectors:
       'y|luego|después|ahora|entonces|eso|esto|todo [eso|ello]|(el|ese) (resultado|total)|a (eso|esto)|al (resultado|total)|al final',
-    listJoiners: 'y',
+    listJoiners: 'y|con',
     articles: 'el|la|[el] número',
-    currencies: { '€': '[de] euro[s]', $: '[de] (dólar[es]|peso[s])' },
-    leadIns: [
-      'oye|oiga|hola|hey|ey|eh|che|ok[ay]|vale|bueno|bien|pues|a ver|mira|venga|y|ahora|entonces|buenas|buenos días',
-      'por favor|porfa[vor]|perdona|perdón|disculp(a|e)|calculadora|sayquals|[una] pregunta [rápida]|rápido|rápidamente|exactamente|aproximadamente|solo',
-      `[a] cuánt(o|a)[s]|cuál[es]|[a] qué [número]|cómo|lo que|${equals} [igual [a]]`,
-      'yo|tú|usted|vos|me|te|nos|se|le|para mí',
-      'pued(e|es|o)|podés|podría[s]|quier(o|es)|quisiera|querría|quería|gustaría|necesit(o|aba|aría)|ocupo|tengo (que|curiosidad por)|deseo|pregunt(o|aba)|vamos a|hay que',
-      'sabe[s|r]|sabría[s]|conoce[s|r]|(es|sería) posible|(haz|hazme|haces|haga|hágame) el favor de|ayud(a|as|e|ar)[me|nos] [a|con]',
-      '(di|dí|diga|digas|dices|dice|decí|decir|da|das|dé|dar|muestra|mostrar|indica|indicar|recuerda|cuenta)[me|nos]',
-      '(calcul(a|as|e|es|o|ar|emos)|resuelv(e|es|a|o)|resolv(é|er)|haz|haga|hacé|hacer|halla[r]|encuentra|encontrar|averigua[r]|determina[r]|obtén|obtener|busca[r]|comprueba|evalúa|realiza[r]|saca[r]|extrae[r])[me|nos]',
-      `${answer} [exact(o|a)] [${OF}|a|al|para]|(responde[r]|contesta[r])[me] [a]`,
-      `[el|la|est(e|a)|un[a]] [siguiente] (cálculo|cuenta|operación|ecuación|problema|expresión) [matemátic(o|a)|de matemáticas] [${OF}]|esto|lo siguiente|(esta|la siguiente) (suma|resta|multiplicación|división)`,
-      'obtengo|obtiene[s]|obtenemos|tengo|pasa|si|cuando|al|después de|tras|luego de|tom(a|as|o|ar)|cog(e|es|er)|agarra[r]|empieza con',
-    ],
-    closings: [
-      'por favor|porfa[vor]|[muchas] gracias|(para|por) mí|exactamente|aproximadamente|entonces|en total|rápido|ahora',
-      `[me|nos|te|eso] ${equals}|igual [a]|[a] (cuánto[s]|qué)|cuál|obtengo|tengo|se obtiene|[lo] sabes|dime|dame`,
-      answer,
-    ],
+    currencies: {
+      '€': '[de] euro[s]|eurito[s]|pavo[s]', // The sign also stands for pesos.
+      $: '[de] (dólar[es]|peso[s])|pesito[s]|mango[s]|varo[s]|baro[s]',
+      '£': 'libra[s] esterlina[s]',
+      PEN: '[de] sol[es]',
+      GTQ: 'quetzal[es]',
+      VES: 'bolívar[es]',
+      BOB: 'boliviano[s]',
+      CRC: 'colones',
+      HNL: 'lempira[s]',
+      NIO: 'córdoba[s]',
+      PYG: 'guaraní[es]',
+    },
+    fillers: 'eh|ehh|em|emm|mm|mmm|hmm|pues|a ver|digamos|por favor|porfa[vor]|porfi[s]',
+    remainderWords: 'sobra[n|ría|rá]|sobró',
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 por 7', expression: '12×7' },
       { category: 'basic', transcript: 'réstale 18 a 250', expression: '250−18' },

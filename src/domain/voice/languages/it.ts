@@ -1,6 +1,11 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
+const ON = '(su|sul|sui|sulla)';
+const SURCHARGE =
+  '(iva|tass(a|e)|mancia|servizio|aumento|maggiorazione|ricarico|rincaro|margine|interess(e|i)|commissione)';
+const DISCOUNT = '(sconto|riduzione|ribasso)';
+const SHARES = '(persone|amic(i|he)|bambini|figli|colleghi|soci|quote|parti [uguali])';
 const OF = "(di|d'|del|dello|della|dell'|dei)";
 const TO = "(a|ad|al|allo|alla|all')";
 const FROM = "(da|dal|dallo|dalla|dall')";
@@ -121,6 +126,7 @@ function createNumbers(): NumberTable {
     ordinalSuffixes: 'º|ª|°|esim(o|a)',
     denominators: appendEndings(denominatorStems, 'o|i'),
     fractions: { '1/2': 'mezz(o|a)' },
+    currencySubunits: 'centesim(o|i)',
     mixedNumberJoiners: 'e|(inter(o|i)|unità) [e]',
   };
 }
@@ -129,10 +135,6 @@ function createTerms(): PatternsByFormula {
   const numbers = '[[i] [due|tre] numeri]';
   const between = `(${OF}|tra|fra)`;
   const raised = '[elevat(o|a|i)]';
-  const on = '(su|sul|sui|sulla)';
-  const surcharge =
-    '(iva|tass(a|e)|mancia|aumento|maggiorazione|ricarico|interess(e|i)|commissione)';
-  const discount = '(sconto|riduzione|ribasso)';
   return {
     'a^2': [`{a} ${raised} al quadrato`, '{a} quadr[at]o', `quadrato ${OF} {a}`],
     'a^3': [`{a} ${raised} al cubo`, `cubo ${OF} {a}`],
@@ -154,29 +156,29 @@ function createTerms(): PatternsByFormula {
     ],
     'a%': '{a} (per cento)',
     'a÷1000×b': `{a:number} per mille ${OF} {b}`,
-    'a%×b': `{a:number} (per cento|%) ${on} {b}`,
+    'a%×b': `{a:number} (per cento|%) ${ON} {b}`,
     'a×b': [
       `{a:percent} ${OF} {b}`,
-      `{a:percent} (di|d') ${surcharge} (${OF}|${on}) {b}`,
-      `${surcharge} (${OF}|${TO}) {a:percent} (${OF}|${on}) {b}`,
+      `{a:percent} (di|d') ${SURCHARGE} (${OF}|${ON}) {b}`,
+      `${SURCHARGE} (${OF}|${TO}) {a:percent} (${OF}|${ON}) {b}`,
       `{a:fraction} ${OF} {b}`,
       `(prodotto|moltiplicazione) ${between} ${numbers} {a:expression} (e|ed|con) {b}`,
     ],
     'a+b': [
       `(somma|totale|addizione) ${between} ${numbers} {a:expression} (e|ed|con) {b}`,
-      `{b} in più (${OF}|rispetto a|${on}) {a}`,
-      `[un] (aumento|ricarico) ${OF} {b:percent} (${on}|di) {a}`,
-      `{a} (con|col|più) {b:percent} ([di|d'] ${surcharge}|in più)`,
-      `{a} (con|più) [l'|la|un[a]] ${surcharge} (${OF}|${TO}) {b:percent}`,
+      `{b} in più (${OF}|rispetto a|${ON}) {a}`,
+      `[un] (aumento|ricarico) ${OF} {b:percent} (${ON}|di) {a}`,
+      `{a} (con|col|più) {b:percent} ([di|d'] ${SURCHARGE}|in più)`,
+      `{a} (con|più) [l'|la|un[a]] ${SURCHARGE} (${OF}|${TO}) {b:percent}`,
     ],
     '|a−b|': `differenza [c'è] (tra|fra) ${numbers} {a:expression} (e|ed) {b}`,
     'a−b': [
       `(differenza ${OF}|sottrazione ${between}) ${numbers} {a:expression} (e|ed|meno) {b}`,
-      `{b} in meno (${OF}|rispetto a|${on}) {a}`,
-      `{b:percent} di ${discount} (${on}|di|da) {a}`,
-      `[un[o|a]] ${discount} ${OF} {b:percent} (${on}|di|da|a) {a}`,
-      `{a} (con|col|meno|al) {b:percent} ([di] ${discount}|in meno)`,
-      `{a} (con|meno|dopo) [lo|la|un[o|a]] ${discount} ${OF} {b:percent}`,
+      `{b} in meno (${OF}|rispetto a|${ON}) {a}`,
+      `{b:percent} di ${DISCOUNT} (${ON}|di|da) {a}`,
+      `[un[o|a]] ${DISCOUNT} ${OF} {b:percent} (${ON}|di|da|a) {a}`,
+      `{a} (con|col|meno|al) {b:percent} ([di] ${DISCOUNT}|in meno)`,
+      `{a} (con|meno|dopo) [lo|la|un[o|a]] ${DISCOUNT} ${OF} {b:percent}`,
     ],
     'a÷b': [
       `(quoziente|divisione|rapporto) ${between} ${numbers} {a:expression} (e|ed|per|diviso [per]) {b}`,
@@ -187,6 +189,7 @@ function createTerms(): PatternsByFormula {
       `(somma [totale]|totale|addizione) ${between} ${numbers} {a:sum}`,
       `(prodotto|moltiplicazione) [${between}] ${numbers} {a:product}`,
       '(i|gli) {a:fraction}',
+      '(tra|fra) parentesi {a:sum}',
       'un {a:percent}',
     ],
     '(a+b)÷2': `media ${between} {a} (e|ed) {b}`,
@@ -204,38 +207,46 @@ function createTerms(): PatternsByFormula {
 
 function createCommands(): PatternsByFormula {
   // Object pronouns attach to the verb: aggiungici, dividilo.
-  const pronouns = '[mi|ci|lo|la|ne|gli]';
+  const pronouns = '[mi|ci|lo|la|li|ne|gli|melo]';
   const conjugateAre = (stems: string): string =>
     `${groupForms(stems)}(a|o|[h]i|ar[e]|ate|[h]iamo|ando)${pronouns}`;
   const conjugateEre = (stems: string): string =>
     `${groupForms(stems)}(i|o|a|e|er[e]|ete|iamo|endo)${pronouns}`;
-  const subject = '[ci|ne|gli|lo|si]';
+  const subject = '[se] [io] [ci|ne|gli|lo|li|si|mi]';
   const it = '([il] tutto|questo|il (risultato|totale))';
   const add = `(${conjugateAre('somm|addizion')}|${conjugateEre('aggiung')})`;
   const subtract = `(sottra(i|e|rre|ggo|gga|iamo|ete|endo)${pronouns}|togl(i|ie|iere|iete|iamo|iendo)${pronouns}|tolg(o|a)|${conjugateAre('lev|scal')}|detra(i|rre))`;
   const multiply = conjugateAre('moltiplic');
   const divide = `(${conjugateEre('[sud]divid')}|[ri]partisci|spartisci)`;
-  const increase = conjugateAre('aument|increment|maggior');
-  const decrease = `(diminui(sci|sco|re|te|amo)|ridu(ci|co|rre|cete|ciamo)|${conjugateAre('abbass|scont')})${pronouns}`;
+  const increase = conjugateAre('aument|increment|maggior|alz|rincar');
+  const decrease = `(diminui(sci|sco|re|te|amo)|ridu(ci|co|rre|cete|ciamo)|${conjugateAre('abbass|scont|ribass')})${pronouns}`;
   const raise = conjugateAre('elev');
-  const shares = '[persone|parti [uguali]]';
+  const shares = `[${SHARES}]`;
   return {
     'a+b': [
       `${add} {a} (e|ed|con) {b} [insieme]`,
       `${add} {b} ${TO} {a}`,
-      `${add} {b:percent} (di|d') (iva|tasse|mancia) ${TO} {a}`,
+      `${add} {b:percent} (di|d') ${SURCHARGE} (${TO}|${ON}) {a}`,
+      `${add} [l'|la|un[a]] ${SURCHARGE} (${OF}|${TO}) {b:percent} (${TO}|${ON}) {a}`,
+      `${TO} {a} ${subject} ${add} {b:percent} (di|d') ${SURCHARGE}`,
+      `${subject} ${add} {b:percent} (di|d') ${SURCHARGE}`,
+      `${subject} ${add} [l'|la] ${SURCHARGE} (${OF}|${TO}) {b:percent}`,
       `${add} ${TO} {a} {b}`,
       `${TO} {a} ${subject} ${add} {b}`,
       `${subject} ${add} [altri|ancora] {b} [al (risultato|totale)]`,
       `${increase} {a} ${OF} {b:amount}`,
       `${increase} [${it}] ${OF} {b:amount}`,
       `{a} (aumentat|incrementat|maggiorat)(o|a|i) ${OF} {b:amount}`,
-      'quanto (fa|fanno) {a:number} (e|ed) {b:number}',
-      '{a:number} (e|ed) {b:number} (fa|fanno|quanto (fa|fanno)|sommati)',
+      '(quanto (fa|fanno)|insieme|in (tutto|totale)) {a:number} (e|ed) {b:number}',
+      '{a:number} (e|ed) {b:number} ([quanto] (fa|fanno)|sommati|[messi] (insieme|assieme)|[quanto (è|viene)] in (tutto|totale))',
     ],
     'a−b': [
       `${subtract} {b} (${FROM}|${TO}) {a}`,
       `${subtract} {a} (meno|-) {b}`,
+      `${subtract} {b:percent} di ${DISCOUNT} (${FROM}|${TO}|${ON}) {a}`,
+      `${subtract} [lo|uno] ${DISCOUNT} ${OF} {b:percent} (${FROM}|${TO}|${ON}) {a}`,
+      `(${FROM}|${TO}) {a} ${subject} ${subtract} {b:percent} di ${DISCOUNT}`,
+      `${subject} ${subtract} {b:percent} di ${DISCOUNT}`,
       `${subtract} (${FROM}|${TO}) {a} {b}`,
       `(${FROM}|${TO}) {a} ${subject} ${subtract} {b}`,
       `${subject} ${subtract} [altri|ancora] {b} [(dal|al) (risultato|totale)]`,
@@ -254,7 +265,8 @@ function createCommands(): PatternsByFormula {
     'a÷b': [
       `${divide} {a} (per|in|tra|fra|con|diviso) {b} ${shares}`,
       `${subject} ${divide} [${it}] (per|in|tra|fra) {b} ${shares}`,
-      '{a} divis(o|a|i) [per|in|tra|fra] {b} (persone|parti [uguali])',
+      `{a} (divis(o|a|i) [per|in|tra|fra]|in|tra|fra) {b} ${SHARES}`,
+      `{a} da (dividere|spartire) (per|in|tra|fra) {b} ${shares}`,
       'quante volte [ci] (sta|entra|è contenuto) {b} (in|nel) {a}',
       'quante volte {b} [ci] (sta|entra|è contenuto) (in|nel) {a}',
     ],
@@ -303,11 +315,101 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const subject = '[e|ma|e se|se] [io] [ne|mi|me ne|gli|gliene]';
+  const remains = '[quant(o|i)|cosa] [mi|ne|me ne|ci] (resta[no]|rimane|rimangono|avanza[no])';
+  const have = '(ho|avevo|hai|abbiamo|avevamo|parto da)';
+  const spend =
+    '(spend(o|i|iamo)|pag(o|hi|hiamo)|perdo|presto|regalo|do|uso|vendo|(ho|hai|abbiamo) (spes|pagat|pers|dat|usat)(o|i))';
+  const receive =
+    '(guadagno|ricevo|incasso|vinco|danno|regalano|arrivano|ho (guadagnat|ricevut|vint)(o|i))';
+  const change =
+    '(quanto (mi (danno|devono [dare]) di|ho di|è il|di) resto|quanto resto [mi (danno|spetta)]|[il] resto)';
+  const note = '[una banconota da]';
+  const total = '([quanto (fa|viene|pago)] in (tutto|totale)|quanto pago)';
+  const apply = '((metti|mettere|applica[re])[mi|ci])';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b}`,
+      `(da|di|su) {a} [ne] ${spend} {b}`,
+      `${spend} {b:number} (di|su|dei) {a:number} ${remains}`,
+      `${remains} (di|da) {a} se [ne] ${spend} {b:number}`,
+      `${remains} (di|da) {a} (con|dopo) {b:percent} di ${DISCOUNT}`,
+      `${change} (di|da|su) {a:number} (se (spendo|pago|costa)|per una spesa di) {b:number}`,
+      `pago con ${note} {a:number} (e (costa|spendo)|una spesa di|un conto di) {b:number} [${change}]`,
+      `(pago|costa|spendo) {b:number} [e pago] con ${note} {a:number} [${change}]`,
+      '[mi] manca[no] (a|da) {b} per (arrivare a|fare) {a}',
+      'manca[no] da {b} a {a}',
+      `{a} [e|se] (c'è|mi fanno|ho|ha) {b:percent} di ${DISCOUNT}`,
+      `{a} [e|se] (c'è|mi fanno|ho|ha) (lo|uno) ${DISCOUNT} ${OF} {b:percent}`,
+      `{a} [è] in (saldo|offerta|sconto) (${TO}|${OF}|con) {b:percent}`,
+      `(applica[re|mi|ci]|fa(i|mmi)) {b:percent} di ${DISCOUNT} (${TO}|${ON}) {a}`,
+      `(applica[re|mi|ci]|fa(i|mmi)) (lo|uno) ${DISCOUNT} ${OF} {b:percent} (${TO}|${ON}) {a}`,
+    ],
+    'a+b': [
+      `${have} {a} ${subject} ${receive} [altri] {b} [in più]`,
+      `{a} [e|se] (lascio|lasciamo) {b:percent} di mancia ${total}`,
+      `{b:percent} (di|d') ${SURCHARGE} ${ON} {a} ${total}`,
+      `${apply} {b:percent} (di ${SURCHARGE}|in più) (${TO}|${ON}) {a}`,
+      `${apply} [un[a]|l'] ${SURCHARGE} (${OF}|${TO}) {b:percent} (${TO}|${ON}) {a}`,
+      `ricaric(a|are|o) [${OF}] {b:percent} (${ON}|${TO}) {a}`,
+      `ricaric(a|are) {a} ${OF} {b:percent}`,
+      `{a} (ivat(o|a|i) ${TO}|(ricaricat|rincarat)(o|a|i) ${OF}) {b:percent}`,
+      '(metti|metto|mettiamo|mettendo) (insieme|assieme) {a} (e|con) {b}',
+    ],
+    'a×b':
+      "{a:number} (articoli|biglietti|pezzi|pacchi|bottiglie|scatole|pizze|caffè|persone) (a|da) {b:number} [l'uno|l'una]",
+    'a÷b': [
+      `(siamo|eravamo) [in] {b:number} [${SHARES}] [e] (il conto (è|era) [di]|sono|dobbiamo (pagare|dividere)|abbiamo speso) {a}`,
+      `{a} [e] (siamo|eravamo) [in] {b:number} [${SHARES}]`,
+      '{a} (in|tra|fra) {b:number} (quanto [fa|viene|è|paghiamo] a testa)',
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    "oh|ah|ehi|hey|ehilà|uè|aò|ahò|beh|be'|boh|mah|uffa|ops|mamma mia|cavolo|caspita|accidenti|ecco|dai|su dai|forza|avanti|vabbè|va (bene|be')|sì|ok[ay]|perfetto|ottimo|mo'",
+    'ciao|salve|buongiorno|buonasera|sent(i|a)|ascolt(a|i)[mi]|guard(a|i)|aspett(a|i)|aspè|scus(a|i|ami|ate)|perdonami',
+    "calcolatrice|sayquals|siri|google|raga|ragazz(o|a)|fra'|frate|fratello|bro|zio|bell(o|a)|car(o|a)|tesoro|amore|gioia|capo|amic(o|a)|mi(o|a)|mamma|papà|nonn(o|a)|prof|signor(e|a)|figliolo",
+    // Discourse words and politeness.
+    'allora|dunque|quindi|cioè|insomma|comunque|niente|bene|ma|però|ora|adesso|già|pure|anche|invece|intanto|poi|qui|qua|così|proprio|magari|forse|in pratica|a proposito|per (caso|curiosità|esempio|sicurezza)|secondo (te|lei)|di nuovo|ancora|un momento',
+    "al volo|subito|veloce[mente]|rapidamente|in fretta|a mente|esattamente|precisamente|di preciso|circa|all'incirca|più o meno|solo|soltanto|semplicemente",
+    'gentilmente|cortesemente|(ti|la) (prego|ringrazio)|grazie [mille|tante]|per me|please|se (puoi|può|riesci|possibile|non (ti|le) dispiace)|sii gentile',
+    'in (totale|tutto)|alla fine|complessivamente|a (testa|persona)|ciascun(o|a)|ognun(o|a)|cadaun(o|a)|per (uno a testa|ciascuno|persona)|pro capite',
+    // Questions, pronouns and verbs.
+    "[a] quant(o|i|e|a)|quant'|qual[e|i] [numero]|[a] [che] (cosa|cos')|che [numero]|come|io|tu|lei|te|mi|ti|ci|si|me (lo|la|ne)|ne|questo",
+    'fa|fanno|far(à|ebbe|anno|ebbero)|faccia|faceva|è|sono|era|sia|essere|sar(à|ebbe|anno|ebbero)|dà|danno|vien(e|i) [fuori]|vengono|venire|verr(à|ebbe)|esce [fuori]|vale|risulta|equivale [a]|corrisponde [a]|ammonta [a]|uguale [a]|diventa[no]',
+    'cost(a|ano|erà|erebbe|ava)|viene a costare|(lo|la|li|le) pago|pag(o|a|are|hiamo|herò|herei)|spend(o|iamo)|tocca|ottengo|ottien(i|e)|otteniamo|ho|abbiamo|avrò|succede',
+    'puoi|può|potr(esti|ebbe|ei)|posso|riesci|vuoi|voglio|vorrei|volevo|dev(o|e)|dobbiamo|dovrei|piacerebbe|serve|servirebbe|chied(o|evo|ere|erti)|sai|sa|sapr(esti|ebbe)|(lo|la) sai|sapere|conosc(i|ere)|ricordi|capire|vediamo|vedi|vedere',
+    'dimmi|dicci|dica|dici|dire|dirmi|diresti|dimmelo|dammi|dia|dare|darmi|mostra[mi]|mostrarmi|ricordami|fammi|fai|fare|farmi|faresti|facciamo|faccio|aiut(a|i|are|ar|eresti)[mi|ci]',
+    '([ri]calcol(a|i|o|are|ar|iamo|eresti)|risolv(i|a|o|ere|er)|trov(a|i|are|ar)|determina[re]|esegui[re]|svolgi|controll(a|i|are|ar)|verific(a|hi|are)|conta)[mi|ci|lo|melo]',
+    "[il|la|l'|un|una] [nuovo] (risultato|risposta|soluzione|valore|totale|prezzo|importo) [esatt(o|a)|finale|totale|da pagare]",
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    'ragazz(i|e)|se|quando|dopo|mettiamo|metti che|poniamo|supponiamo|immagina|(estrai|prendi|prendo|tira fuori)[mi]|riesci a|riusciresti a|prova a|sto (cercando di|provando a)|bisogno (di|che|del|della)|possibile|(così|tanto) gentile da|sei (capace|in grado) di',
+    "[una|un'altra] (domanda|domandina|cosa|curiosità) [veloce]|un (dubbio|favore|piacere)|(il|la) (favore|piacere|cortesia) di|togli[mi] (una curiosità|un dubbio)|non (so|[mi] ricordo [più|mai])|idea di|per i compiti",
+    'aiut(a|i|are|ar|eresti)[mi|ci] (a|con)|[un] aiuto con|una mano [a|con]|rispondi [a]',
+    `[il|la|un|una] (risultato|risposta|soluzione|valore|totale) [esatt(o|a)] (${OF}|${TO}|per)`,
+    `[il|la|l'|quest(o|a|')|un[a]|sto] [seguente] (calcolo|conto|conticino|operazione|equazione|problema|espressione) [matematic(o|a)|di matematica] [${OF}]|questa (somma|addizione|sottrazione|moltiplicazione|divisione)`,
+    "[il|lo|la|l'|le|un[a]|il mio|quest(o|a)] (prezzo|conto|bolletta|fattura|affitto|stipendio|budget|articolo|cena|maglia|maglione|giacca|cappotto|vestito|pantaloni|scarpe|borsa|telefono) [è|era] [di|da]",
+    "di' un po'",
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'da pagare|in tasca|alla romana'];
+}
+
 export function createItalianTable(): WordTable {
   const bracket = '[la|una] (parentesi [tonda]|tonda)';
-  const answer = '[il|la|un|una] (risultato|risposta|soluzione|valore|totale)';
-  const equals =
-    '(fa|fanno|farà|farebbe|faccia|è|sono|sia|sarà|sarebbe|dà|danno|viene [fuori]|vengono|esce|vale|risulta|equivale|corrisponde|ammonta|resta|rimane)';
   return {
     decimalSeparator: 'comma',
     numbers: createNumbers(),
@@ -326,30 +428,22 @@ export function createItalianTable(): WordTable {
       'parentesi [tonda] chiusa',
     ],
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands()),
     connectors:
       'e|poi|dopo|quindi|ora|adesso|infine|questo|[il] tutto|(il|al|dal) (risultato|totale)',
     listJoiners: 'e|ed',
     articles: "il|lo|la|l'|[il] numero",
-    currencies: { '€': '[di] euro', $: '[di] dollar(o|i)', CHF: 'franchi|chf' },
-    leadIns: [
-      'ehi|hey|ciao|salve|buongiorno|buonasera|senti|ascolta|ok[ay]|allora|dunque|quindi|bene|beh|ehm|e|ma|ora|adesso|dai|vediamo',
-      "per (favore|piacere|cortesia)|ti prego|scus(a|i|ami)|calcolatrice|sayquals|[una] domanda [veloce]|un (po'|attimo)|al volo|subito|velocemente|esattamente|circa|gentilmente|solo",
-      `[a] quant(o|i)|quant'|qual[e|i] [numero]|[a] [che] (cosa|cos')|che [numero]|come|${equals} [uguale [a]]`,
-      'io|tu|lei|mi|ti|ci|si|me lo|per me',
-      'puoi|può|potr(esti|ebbe)|posso|riesci a|riusciresti a|vuoi|voglio|vorrei|volevo|devo|dovrei|piacerebbe|serve|servirebbe|ho bisogno (di|che|del|della)|chied(o|evo)|è possibile|prova a',
-      'sai|sa|sapr(esti|ebbe)|sapere|conosc(i|ere)|aiut(a|i|are|ar)[mi|ci] [a|con]|[un] aiuto con',
-      "(dimmi|dicci|dica|dici|dire|dirmi|di'|dammi|dia|dare|darmi|mostra[mi]|mostrarmi|ricordami|fammi [vedere]|fai|fare|farmi|facciamo|faccio)",
-      '(calcol(a|i|o|are|ar|iamo)|risolv(i|a|o|ere|er)|trov(a|i|are|ar)|determina[re]|esegui[re]|svolgi|controlla|verifica|estrai|conta|prendi|prendo)[mi|ci]',
-      `${answer} [esatt(o|a)] [${OF}|${TO}|per]|rispondi [a]`,
-      `[il|la|l'|quest(o|a|')|un[a]] [seguente] (calcolo|conto|operazione|equazione|problema|espressione) [matematic(o|a)|di matematica] [${OF}]|questo|questa (somma|addizione|sottrazione|moltiplicazione|divisione)`,
-      'ottengo|ottien(i|e)|otteniamo|ho|succede|se|quando|dopo',
-    ],
-    closings: [
-      'per (favore|piacere|cortesia)|grazie [mille|tante]|per me|esattamente|circa|allora|in (totale|tutto)|subito|al volo|adesso',
-      `[mi|ci] ${equals}|uguale [a]|[a] (quanto|[che] cosa)|quant'|qual|ottengo|[si] ottiene|[lo] sai|dimmi`,
-      answer,
-    ],
+    currencies: {
+      '€': '[di] euro|euri|eur',
+      $: '[di] dollar(o|i)',
+      '£': '[di] sterlin(a|e)',
+      CHF: 'franc(o|hi)|chf',
+    },
+    fillers:
+      "ehm|uhm|mm|mmm|eh|ehh|tipo|diciamo|praticamente|per (favore|piacere|cortesia)|un (po'|attimo|attimino)",
+    remainderWords: 'resta[no]|rimane|rimangono|avanza[no]',
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 per 7', expression: '12×7' },
       { category: 'basic', transcript: 'sottrai 18 da 250', expression: '250−18' },

@@ -1,5 +1,8 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const SURCHARGE = '(btw|belasting|fooi|toeslag|rente|opslag|marge|winst|verhoging|commissie)';
+const SHARES = '(personen|mensen|man|vrienden|kinderen|[gelijke] (delen|stukken))';
 
 function createNumbers(): NumberTable {
   // Their ordinals end in -de, and those of the tens in -ste.
@@ -72,6 +75,7 @@ function createNumbers(): NumberTable {
       4: 'kwart[en]',
     }),
     fractions: { '1/2': 'hal(f|ve)', '1/4': 'kwart' },
+    currencySubunits: '[euro]cent[en]',
     mixedNumberJoiners: 'en|(hele|gehelen) [en]',
     offsetsAfter: { '3/4': 'driekwart' },
   };
@@ -80,7 +84,6 @@ function createNumbers(): NumberTable {
 function createTerms(): PatternsByFormula {
   const of = '(van|uit)';
   const numbers = '[de [twee|drie] getallen]';
-  const surcharge = '(btw|belasting|fooi|toeslag|rente|opslag|verhoging|commissie)';
   return {
     'a^2': ['{a} [in het|tot het] kwadraat', '{a} gekwadrateerd', 'kwadraat [van] {a}'],
     'a^3': ['{a} (in het kubiek|kubiek)', 'kubus van {a}'],
@@ -107,14 +110,14 @@ function createTerms(): PatternsByFormula {
     ],
     'a+b': [
       `(som|optelsom|totaal|optelling) van ${numbers} {a:expression} en {b}`,
-      '{b} (meer|groter|hoger) dan {a}',
+      '{b} meer dan {a}',
       '{b:percent} (bovenop|(toeslag|opslag|verhoging) op) {a}',
-      `{a} (met|plus) {b:percent} (${surcharge} [erbij|erop]|erbij|erop|extra)`,
+      `{a} (met|plus) {b:percent} (${SURCHARGE} [erbij|erop]|erbij|erop|extra)`,
     ],
     '|a−b|': `verschil tussen ${numbers} {a:expression} en {b}`,
     'a−b': [
       `verschil van ${numbers} {a:expression} (en|min) {b}`,
-      '{b} (minder|kleiner|lager) dan {a}',
+      '{b} minder dan {a}',
       '{b:percent} korting (op|van|over) {a}',
       '[een] korting van {b:percent} (op|over) {a}',
       '{a} [met|min|minus|na] {b:percent} (korting|eraf)',
@@ -134,14 +137,15 @@ function createTerms(): PatternsByFormula {
     'a×3': ['driedubbele van {a}', '{a} verdrievoudigd'],
     'a×4': 'vierdubbele van {a}',
     'a×12': ['{a:number} dozijn', '{a:fraction} dozijn'],
+    'a×144': '{a:number} gros',
     '1÷a': 'omgekeerde van {a}',
   };
 }
 
 function createCommands(): PatternsByFormula {
   const conjugate = (stems: string): string =>
-    `${groupForms(stems)}[t] [ik|je|u|we] [eens|even|eens even|maar|alsjeblieft]`;
-  const polite = '[voor (me|mij)|even|alsjeblieft]';
+    `${groupForms(stems)}[t] [ik|je|jij|u|we] [dan|nou|nu]`;
+  const polite = '[wil[t|len]|kan|kun(t|nen)|moet[en]|zou willen]';
   const it = '(dat|dit|het|alles|het (geheel|resultaat|totaal|antwoord)|de uitkomst)';
   const together = '[(bij|met) elkaar|samen]';
   const count = conjugate('tel|voeg|doe');
@@ -155,10 +159,10 @@ function createCommands(): PatternsByFormula {
   const added =
     '(op[te]tel[t|len]|opgeteld|toe[te]voeg[t|en]|toegevoegd|bij[te]tel[t|len]|tel[t|len]|doe[t|n]|sommeren)';
   const subtracted =
-    '(af[te]trek[t|ken]|afgetrokken|af[te](haal[t]|halen)|weg(haal[t]|halen|neem[t]|nemen)|af)';
+    '(af[te]trek[t|ken]|afgetrokken|af[te](haal[t]|halen)|weg(haal[t]|halen|neem[t]|nemen)|af[gaat|gaan])';
   const multiplied = '([te] vermenigvuldig[t|en|d])';
   const divided = '([te] [ver](deel[t]|delen))';
-  const shares = '[personen|mensen|[gelijke] (delen|stukken)]';
+  const shares = `[${SHARES}]`;
   return {
     'a+b': [
       `${count} {b} [op|toe] (bij|aan) {a} [op|toe]`,
@@ -168,16 +172,23 @@ function createCommands(): PatternsByFormula {
       `${count} (daarbij|erbij|daaraan) [nog] {b} [op|toe]`,
       `${increase} {a} met {b:amount}`,
       `${increase} [${it}] met {b:amount}`,
-      `{b} (bij|aan) {a} ${added}`,
+      `{b} (bij|aan) {a} ${polite} ${added}`,
       `{b} ${added} (bij|aan) {a}`,
       `(bij|aan) {a} [nog] {b} ${added}`,
-      `{a} (en|met) {b} ${together} ${added}`,
+      `{a} (en|met) {b} ${together} ${polite} ${added}`,
       '{a} en {b} (bij elkaar|samen)',
       `[er|daar] [nog] {b} (erbij|bij [${added}])`,
       '{a} (verhoogd|vermeerderd|verhogen|vermeerderen) met {b:amount}',
       '{a} met {b} (verhoog[t|d]|verhogen|vermeerder[t|d|en])',
       '{a} met {b} erbij',
-      '(wat|hoeveel) (is|zijn|maakt) {a:number} en {b:number}',
+      '{a:number} en {b:number}',
+      '(wat|welk getal) is {b:operand} (meer|groter|hoger) dan {a}',
+      `${count} {b:percent} ${SURCHARGE} [op|toe] (bij|aan|op|bovenop) {a} [op|toe]`,
+      `${count} [er|daar] [nog] {b:percent} ${SURCHARGE} (bij [op]|erbij|op|bovenop)`,
+      `[er|daar] [nog] {b:percent} [${SURCHARGE}] (bij|erbij|op|erop|bovenop) (komt|doe[t]|[op]tel[t])`,
+      '(er|daar) [nog] {b} (bij|erbij) komt',
+      `komt [er] [nog] {b} (bij|erbij|bovenop)`,
+      `komt [er] [nog] {b:percent} ${SURCHARGE} (bij|erbij|bovenop|overheen)`,
     ],
     'a−b': [
       `${pull} {b} (af|weg) van {a}`,
@@ -187,13 +198,18 @@ function createCommands(): PatternsByFormula {
       `${pull} [er|daar|daarvan] [nog] {b} ([van] af|er[van]af|weg)`,
       `${decrease} {a} met {b:amount}`,
       `${decrease} [${it}] met {b:amount}`,
-      `{b} van {a} ${subtracted}`,
+      `{b} van {a} ${polite} ${subtracted}`,
       `{b} ${subtracted} van {a}`,
       `van {a} [nog] {b} ${subtracted}`,
       `[er|daar] [nog] {b} (er[van]af|[van] ${subtracted})`,
       '{a} (verlaagd|verminderd|verlagen|verminderen|afgeprijsd) met {b:amount}',
       '{a} met {b} (verlaag[t|d]|verlagen|verminder[t|d|en])',
       '{a} met {b} eraf',
+      '(wat|welk getal) is {b:operand} (minder|kleiner|lager) dan {a}',
+      `${pull} {b:percent} korting [af] van {a} [af]`,
+      `[er|daar] [nog] {b:percent} korting (er[van]af|[van] ${subtracted}|op (zit|krijg[t]))`,
+      'gaat [er] [nog] {b} ([van] af|er[van]af)',
+      'gaat [er] [nog] {b:percent} korting ([van] af|er[van]af)',
     ],
     'a×b': [
       `${multiply} {a} met {b}`,
@@ -218,11 +234,11 @@ function createCommands(): PatternsByFormula {
     a: [
       `${count} [de getallen] {a:sum} ${together} [op]`,
       `${conjugate('sommeer')} {a:sum}`,
-      `{a:sum} ${polite} ${together} ${added}`,
+      `{a:sum} ${together} ${polite} ${added}`,
       '{a:sum} (bij elkaar|samen)',
       '{a} (neem[t]|nemen|pak[t|ken])',
       `${multiply} {a:product} ${together}`,
-      `{a:product} ${polite} ${together} ${multiplied}`,
+      `{a:product} ${together} ${polite} ${multiplied}`,
     ],
     'a^b': [
       `${raise} {a} tot de macht [van] {b}`,
@@ -269,6 +285,7 @@ function createCommands(): PatternsByFormula {
     ],
     // The fraction may be an amount or a share of {a}. Both readings tie, so it is refused.
     'a−a×b': [`${pull} {b:fraction} van {a} (af|weg)`, `${pull} {b:fraction} (af|weg) van {a}`],
+    '?': ['is {a:operand} (meer|minder) dan {b}', 'is {a:number} even'],
     'a÷b×100': [
       '(hoeveel procent|welk percentage) is {a} van {b}',
       '(hoeveel procent|welk percentage) van {b} is {a}',
@@ -277,11 +294,98 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const have = '(heb|had|hebt|hebben|hadden)';
+  const subject = '[en|maar] [ik|je|we]';
+  const spend =
+    '((geef[t]|gaf|geven|betaal[t|de]|verlies|verkoop|besteed) [ik|je|we] [er|daarvan|ervan])';
+  const spent = '(uit(geef[t]|geven|gegeven)|betaal[t|d]|verlies|weggeef)';
+  const change = '(((hoeveel|wat) krijg (ik|je) [dan] terug)|[hoeveel] wisselgeld)';
+  const note = '[een briefje van]';
+  const total = '([(wat|hoeveel) (is|wordt) (dat|het)] in totaal|(wat|hoeveel) betaal ik)';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b} [uit|weg]`,
+      `{a} ${have} ${subject} [er] {b} [van] ${spent}`,
+      `${have} {a} en [heb] [er] {b} [van] ${spent}`,
+      `van {a} [als (ik|je)] [er] {b} [van] ${spent}`,
+      `van {a} ${spend} {b} [uit|weg]`,
+      `{b} van [mijn|de] {a} ${spent}`,
+      'van {a} (gaat|gaan) [er] {b} af',
+      '((blijft|is) [er] over|overblijft) van {a} (na|met) {b:percent} korting',
+      'van {a} over (na|met) {b:percent} korting',
+      `${change} van ${note} {a} (als (het|ik)|bij) {b} [kost|betaal|moet betalen]`,
+      `betaal {b:number} met ${note} {a:number} [${change}]`,
+      `kost {b:number} [en] ik (betaal met|geef) ${note} {a:number} [${change}]`,
+      `betaal met ${note} {a:number} [en] het (kost|is) {b:number} [${change}]`,
+      '{a} [en] (ik krijg|er zit|je krijgt) {b:percent} korting [op]',
+      '{a} als (ik|je) {b:percent} korting krijg[t]',
+      '{a} [is] {b:percent} (afgeprijsd|goedkoper)',
+      '(geef|doe|krijg) {b:percent} korting op {a}',
+      '{b:percent} korting van {a} (aftrek[t|ken]|afhaal[t]|afhalen|eraf)',
+    ],
+    // The second number may be cents or a second amount.
+    '?': '{a:number} (euro|€) en {b:number}',
+    'a+b': [
+      '{a:number} (euro|€) en {b:number} (euro|€)',
+      `${have} {a} ${subject} (krijg[t]|kreeg|verdien|win) [er] [nog] {b} [bij|erbij]`,
+      `{a} ${have} en [er] [nog] {b} [bij|erbij] (krijg[t]|verdien)`,
+      '{a} (exclusief|ex|excl|zonder) btw (plus|met) {b:percent} [btw]',
+      '{a} [wordt] {b:percent} duurder [wordt]',
+      `{b:percent} ${SURCHARGE} (op|over) {a} ${total}`,
+      `(doe|zet|gooi) [er] {b:percent} [${SURCHARGE}] (op|bovenop) {a}`,
+      '(samen|bij elkaar [opgeteld]) {a:number} en {b:number}',
+      `{b:percent} ${SURCHARGE} (bij|op|aan) {a} ([op]tel[t|len]|toevoeg[t|en]|doe[t|n]|erbij)`,
+    ],
+    'a+b+c': '{a:number} (en|,) {b:number} en {c:number}',
+    'a×b':
+      '{a:number} (stuks|kaartjes|pakken|flessen|dozen|biertjes|personen) (à|van) {b:number} [per stuk|het stuk]',
+    'a÷b': [
+      `{a} (met|over|onder|voor|door) {b:number} ${SHARES} [[te] (delen|verdelen|splitten)]`,
+      `{a} [en] we zijn met [z'n] {b:number} [-en|${SHARES}]`,
+      "{a} [delen|gedeeld|verdeeld] met z'n {b:number} [-en] [delen|verdelen]",
+      `zijn met [z'n] {b:number} [-en|${SHARES}] [en] (de rekening is|het kost|moeten) {a}`,
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    'hé|hey|yo|joh|jo|oh|ah|ach|och|goh|tja|pff|oei|oeps|hè|hoor|ja|jawel|ok[é|ay]|prima|top|goed|mooi|allee|allez|awel|amai|zeg|kom [op]|hup|wacht|kijk|luister|momentje|sorry|pardon',
+    'hoi|hai|hallo|dag|goe(de|ie)(morgen|middag|[n]avond|dag|ndag)|rekenmachine|sayquals|siri|google|gast|man|gozer|maat[je]|makker|vriend|bro|ouwe|jongen|meid|kind|joch|schat[je]|lieverd|lieve|mam[a]|pap[a]|oma|opa|meneer|mevrouw|chef|baas',
+    // Discourse words and politeness.
+    'nou|dus|nu|dan|toch|wel|ook|nog|weer|alweer|gewoon|trouwens|eigenlijk|echt|eerst|anders|soms|misschien|toevallig|bijvoorbeeld|uiteindelijk|alleen|hier|daar|zo|opnieuw|nog een keer[tje]|volgens (jou|u)|voor de zekerheid',
+    "snel|vlug|gauw|meteen|uit (je|het) hoofd|precies|exact|ongeveer|zo'n beetje|graag|please|bedankt|alvast|dank (je|u) [wel]|dankjewel|dankuwel|thanks|merci|als (het|je|u) (kan|kunt|wil[t]|blieft)|wees zo (lief|goed|vriendelijk)",
+    'in totaal|alles bij elkaar|al met al|onder de streep|per (persoon|man|neus)|de man|ieder[een]|elk',
+    // Questions, pronouns and verbs.
+    "wat|hoeveel|hoe (groot|duur|hoog)|hoe|welk[e] [getal]|waar[aan|op]|op (hoeveel|wat)|ik|je|jij|u|we|wij|men|me|mij|ons|jullie|ge|gij|het|'t|dat|dit|die|er|uit|eruit|erop",
+    'is|zijn|was|word[t|en]|maak[t]|maken|geef[t]|geven|bedraagt|kom[t|en]|uitkom[t|en]|blijft|blijven|krijg[t|en]|heb[t|ben]|hou[d|dt|den]|kost[en]|beta(al|alt|len)|lever[t]|oplevert|kwijt|gelijk aan|gelijk',
+    'kan|kun[t|nen]|zou[den]|wil[t|len|de]|wou|moet[en]|mag|weet|weten|denk[t]|vraag|vragen|vroeg|benieuwd|laten|laat|zien|kijken|nodig|zeg(t|gen)|vertel[len]|noem|toon|help[t|en]|doen',
+    '[te] bereken[en|t]|uit[te]reken[en|t]|[na]reken[en|t]|op[te]lossen|bepaal|bepalen|uit[te]zoeken|zoek|vind[en]|controle(er|ren)|check[en]',
+    '[de|het|een] [nieuwe] (uitkomst|antwoord|resultaat|oplossing|waarde|totaal[bedrag]|[eind]bedrag|prijs)',
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    'jongens|en|als|wanneer|stel [dat]|doe|neem|trek|los [op]|beantwoord|(vraag|vroeg) me af|benieuwd naar|(enig|geen) idee|weet [het] (niet [meer])|vergeten|help[t|en] [me|mij] (met|om)|hulp nodig (bij|met)|zo (vriendelijk|lief|goed) [willen] zijn om|lukt het [je] om',
+    '[een] [snelle|korte|klein[e]|andere] vraag[je]|voor (mijn|het) huiswerk',
+    '[de|het|een] (uitkomst|antwoord|resultaat|oplossing|waarde|totaal) [is] (van|op|voor)',
+    '[de|deze|dit|het|een] [volgende] (som[metje]|rekensom[metje]|berekening|vergelijking|opgave|[reken]probleem|vraag[stuk]) [van]|het volgende',
+    '[de|het|een|mijn|die|dit|deze] (prijs|rekening|factuur|huur|salaris|loon|budget|artikel|etentje|jas|trui|broek|jurk|schoenen|tas|fiets|telefoon) [van]|iets (van|dat)',
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'trekken|te betalen', 'doe[t]|op uit[kom[t|en]]'];
+}
+
 export function createDutchTable(): WordTable {
   const bracket = '(haak[je][s]|haken)';
-  const answer = '[de|het|een] (uitkomst|antwoord|resultaat|oplossing|waarde|totaal)';
-  const calculate =
-    '([te] bereken[en|t]|uit[te]reken[en|t]|reken[en|t]|op[te]lossen|bepalen|uit[te]zoeken|vinden)';
   return {
     decimalSeparator: 'comma',
     numbers: createNumbers(),
@@ -294,30 +398,25 @@ export function createDutchTable(): WordTable {
     openParentheses: `${bracket} [open[en]]|(open|begin) [de|het|een] ${bracket}|tussen haakjes`,
     closeParentheses: `${bracket} (sluit[en]|dicht|toe|gesloten)|(sluit|einde) [de|het] ${bracket}`,
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands()),
     connectors:
-      'en|dan|daarna|vervolgens|als (je|ik|we)|nu|nog|dat|dit|alles|het (geheel|resultaat|totaal|antwoord)|de uitkomst|tot slot',
+      'en|dan|daarna|vervolgens|als [je|ik|we]|nu|nog|dat|dit|alles|het (geheel|resultaat|totaal|antwoord)|de uitkomst|tot slot',
     listJoiners: 'en',
     articles: 'de|het|[het] getal',
-    currencies: { '€': "euro['s]", $: 'dollar[s]' },
-    leadIns: [
-      'hé|hey|hoi|hallo|dag|goedemorgen|ok[é|ay]|nou|goed|dus|eh[m]|uh[m]|en|nu|dan|allee|sorry|rekenmachine|sayquals',
-      'alsjeblieft|alstublieft|aub|graag|even|effe|eens|maar|snel|vlug|misschien|toevallig|precies|ongeveer|eigenlijk|ook [al]weer|nog|[een] [snelle|korte] vraag[je]',
-      'wat|hoeveel|hoe [groot]|welk[e] [getal]|waar[aan]',
-      'is|zijn|was|wordt|maakt|geeft|bedraagt|komt|blijft|krijg[t|en]|heb|hou[d|dt]|er|over|uit|eruit|het|dat|dit|gelijk aan',
-      'als|wanneer|ik|je|jij|u|we|wij|men|me|mij|ons|voor (me|mij)',
-      'kan|kun[t|nen]|zou[den]|wil[t|len]|moet|weet|weten|vraag me af|ben benieuwd [naar]|laten we|laat (me|mij) weten|enig idee',
-      'zeg[gen]|vertel[len]|geef|geven|noem|toon|help[en] [me|mij] [met|om]|hulp nodig (bij|met)',
-      `${calculate}|bepaal|los [op]|zoek|vind|controleer|check|doe|neem|trek`,
-      `${answer} [is] [van|op|voor]|beantwoord`,
-      '[de|deze|dit|het|een] [volgende] (som[metje]|rekensom|berekening|vergelijking|opgave|[reken]probleem|vraag[stuk]) [van]|het volgende',
+    currencies: {
+      '€': "euro['s]|eurootjes|eur|piek|ballen",
+      $: 'dollar[s]',
+      '£': '(Britse|Engelse) pond',
+    },
+    fillers:
+      'eh[m]|uh[m]|euh[m]|hm[m]|zeg maar|even|effe|eventjes|eens|maar|alsjeblieft|alstublieft|aub|voor (me|mij|ons)|ook [al]weer',
+    // Alone, "over" is also the preposition of "verdelen over".
+    remainderWords: [
+      'over(blijft|hou[d|dt|den])|resteert',
+      '((blijft|blijven|is|hou[d|dt|den]|heb[ben]) [er|ik|je|we] [dan|nog|dan nog] over)',
     ],
-    closings: [
-      'alsjeblieft|alstublieft|aub|graag|bedankt|dank (je|u) [wel]|dankjewel|dankuwel|merci|voor (me|mij|ons)|precies|ongeveer|eigenlijk|in totaal|dan|nu|even|eens|ook [al]weer',
-      'is|zijn|wordt|maakt|geeft|bedraagt|gelijk [aan]|dat|het|wat|hoeveel|komt|er|eruit|krijg (ik|je)|blijft [er] over|hou[d] (ik|je) [dan] over',
-      `${calculate}|uit|zeggen|vertellen|geven|weten|doen|nodig|trekken|helpen|kunnen|kan|kunt|willen|wil[t]|moet[en]|zou`,
-      answer,
-    ],
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 keer 7', expression: '12×7' },
       { category: 'basic', transcript: 'trek 18 van 250 af', expression: '250−18' },

@@ -1,7 +1,12 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
 const OF = '(de|do|da|dos)';
+const ON = `(${OF}|sobre|em|em cima ${OF}|no[s]|para|a)`;
+const SURCHARGE =
+  '(iva|imposto[s]|taxa [de serviço]|serviço|gorjeta|acréscimo|aumento|reajuste|juro[s]|comissão|multa|margem|lucro)';
+const DISCOUNT = '(desconto|abatimento|redução)';
+const SHARES = '(pessoas|amig(o|a)s|crianças|filhos|irmãos|colegas|sócios|partes [iguais])';
 
 function createNumbers(): NumberTable {
   const fromEleven = {
@@ -100,6 +105,7 @@ function createNumbers(): NumberTable {
       { 2: 'meio[s]|metade[s]' },
     ),
     fractions: { '1/2': 'mei(o|a)' },
+    currencySubunits: 'centavo[s]|cêntimo[s]',
     mixedNumberJoiners: 'e|(inteiro[s]|unidade[s]) [e]',
   };
 }
@@ -108,9 +114,6 @@ function createTerms(): PatternsByFormula {
   const numbers = '[[dois|três] números]';
   const between = `(${OF}|entre [os])`;
   const raised = '[elevad(o|a)[s]]';
-  const on = `(${OF}|sobre|em [cima de]|para|a)`;
-  const surcharge = '(iva|imposto[s]|taxa|gorjeta|acréscimo|aumento|juro[s]|comissão|multa)';
-  const discount = '(desconto|abatimento|redução)';
   return {
     'a^2': [`{a} ${raised} ao quadrado`, '{a} quadrado', `quadrado ${OF} {a}`],
     'a^3': [`{a} ${raised} ao cubo`, `cubo ${OF} {a}`],
@@ -134,17 +137,17 @@ function createTerms(): PatternsByFormula {
     'a%×b': '{a:number} (por cento|%) sobre {b}',
     'a×b': [
       `{a:percent} (${OF}|em cima de) {b}`,
-      `{a:percent} de (iva|imposto|gorjeta|juros|comissão) ${on} {b}`,
+      `{a:percent} de (iva|imposto|gorjeta|juros|comissão) ${ON} {b}`,
       `{a:fraction} ${OF} {b}`,
       `(produto|multiplicação) ${between} ${numbers} {a:expression} (e|com|por) {b}`,
     ],
     'a+b': [
       `(soma|total|adição) ${between} ${numbers} {a:expression} (e|com) {b}`,
       '{b} a mais (que|do que|de|sobre) {a}',
-      `{b:percent} de (aumento|acréscimo) ${on} {a}`,
-      `[um] (aumento|acréscimo) de {b:percent} ${on} {a}`,
-      `{a} (com|mais) {b:percent} (de ${surcharge}|a mais)`,
-      `{a} (com|mais) [o|a|um[a]] ${surcharge} (de|a) {b:percent}`,
+      `{b:percent} de (aumento|acréscimo) ${ON} {a}`,
+      `[um] (aumento|acréscimo) de {b:percent} ${ON} {a}`,
+      `{a} (com|mais) {b:percent} (de ${SURCHARGE}|a mais)`,
+      `{a} (com|mais) [o|a|um[a]] ${SURCHARGE} (de|a) {b:percent}`,
     ],
     '|a−b|': [
       `diferença entre [os] ${numbers} {a:expression} e {b}`,
@@ -153,10 +156,10 @@ function createTerms(): PatternsByFormula {
     'a−b': [
       `(diferença ${OF}|subtração ${between}) ${numbers} {a:expression} (e|menos|por) {b}`,
       '{b} a menos (que|do que|de|sobre) {a}',
-      `{b:percent} (de ${discount}|off) ${on} {a}`,
-      `[um[a]] ${discount} de {b:percent} ${on} {a}`,
-      `{a} (com|menos) {b:percent} (de ${discount}|a menos|off)`,
-      `{a} (com|menos|após) [o|a|um[a]] ${discount} de {b:percent}`,
+      `{b:percent} (de ${DISCOUNT}|off) ${ON} {a}`,
+      `[um[a]] ${DISCOUNT} de {b:percent} ${ON} {a}`,
+      `{a} (com|menos) {b:percent} (de ${DISCOUNT}|a menos|off)`,
+      `{a} (com|menos|após) [o|a|um[a]] ${DISCOUNT} de {b:percent}`,
     ],
     'a÷b': [
       `(quociente|divisão|razão) ${between} ${numbers} {a:expression} (e|por|para) {b}`,
@@ -187,45 +190,52 @@ function createTerms(): PatternsByFormula {
 }
 
 function createCommands(): PatternsByFormula {
-  const pronoun = '[me|lhe|aí|pra mim|para mim]';
+  const pronoun = '[me|lhe|lá|cá|aqui]';
   const conjugateAr = (stems: string): string =>
-    `${groupForms(stems)}(a|as|o|e|ar|ares|armos|amos|ando)`;
+    `${groupForms(stems)}(a|as|o|e|ar|ares|armos|amos|ando|ei|asse|aria)`;
   const conjugateIr = (stems: string): string =>
     `${groupForms(stems)}(e|es|o|a|ir|ires|irmos|imos|indo)`;
-  const subject = '[eu|você|tu|a gente|nós|se]';
+  const subject = '[se] [eu|você|tu|a gente|nós]';
   const it = '(isso|isto|tudo|tudo isso|(o|esse) (resultado|total))';
   const toIt = '(a (isso|isto)|(ao|do) (resultado|total)|disso|disto|nisso)';
   const add = `${conjugateAr('som|adicion|acrescent|junt')} ${pronoun}`;
   const subtract = `(subtra(i|ia|io|ir|ires|irmos|ímos|indo)|${conjugateAr('[re]tir|descont')}|${conjugateIr('diminu|deduz')}|diminui|deduz|abat(e|a|er)) ${pronoun}`;
   const multiply = `${conjugateAr('multipli(c|qu)')} ${pronoun}`;
-  const divide = `${conjugateIr('divid|repart')} ${pronoun}`;
+  const divide = `(${conjugateIr('divid|repart')}|${conjugateAr('rach')}) ${pronoun}`;
   const increase = conjugateAr('aument');
   const decrease = `(${conjugateIr('diminu|reduz')}|diminui|reduz|${conjugateAr('[a]baix')})`;
   const raise = conjugateAr('elev');
   const participle = '(o|a)[s]';
-  const shares = '[pessoas|partes [iguais]]';
+  const shares = `[${SHARES}]`;
   return {
     'a+b': [
       `${add} {a} (e|com) {b}`,
       `${add} {b} (a|ao|aos|em|no|sobre) {a}`,
       `${increase} {b} (a|ao|sobre) {a}`,
-      `${increase} {b:percent} (em|de) {a}`,
-      `${add} {b:percent} de (iva|imposto|gorjeta|juros) (a|ao|em|sobre) {a}`,
+      `${increase} {b:percent} de {a}`,
+      `(${add}|${increase}) {b:percent} [de ${SURCHARGE}] (a|ao|em|no[s]|sobre|em cima ${OF}) {a}`,
+      `${add} [o|a|um[a]] ${SURCHARGE} (de|a) {b:percent} (a|ao|em|sobre) {a}`,
+      `${subject} ${add} {b:percent} de ${SURCHARGE}`,
+      `${subject} ${add} [o|a] ${SURCHARGE} (de|a) {b:percent}`,
       `${add} (a|ao) {a} {b}`,
       `(a|ao) {a} ${subject} ${add} {b}`,
-      `${add} [com|mais] {b} [${toIt}]`,
+      `${subject} ${add} [com|mais] {b} [${toIt}]`,
       `${increase} {a} em {b:amount}`,
       `${increase} [${it}] [em] {b:amount}`,
       `{a} (aumentad|acrescid)${participle} (em|de) {b:amount}`,
-      'quanto[s] [é que|que] (é|são|dá|dão|fica) {a:number} (e|com) {b:number}',
-      '{a:number} (e|com) {b:number} (são|dá|dão|somados|quanto (é|são|dá))',
+      'quanto[s] [é que|que] (é|são|dá|dão|fica) [ao todo|no total|tudo junto] {a:number} (e|com) {b:number}',
+      '{a:number} (e|com) {b:number} (são|dá|dão|somados|juntos|quanto [é que|que] (é|são|dá|dão|fica)|ao todo|no total)',
     ],
     'a−b': [
       `${subtract} {b} (${OF}|a|ao) {a}`,
       `${subtract} {a} (menos|por|-) {b}`,
+      `${subtract} {b:percent} de ${DISCOUNT} ${ON} {a}`,
+      `${subtract} {b:percent} (em|no[s]|sobre|em cima ${OF}) {a}`,
+      `${subtract} [o|um] ${DISCOUNT} de {b:percent} ${ON} {a}`,
+      `${subject} ${subtract} {b:percent} de ${DISCOUNT}`,
       `${subtract} (${OF}|a|ao) {a} {b}`,
       `(${OF}|a|ao) {a} ${subject} ${subtract} {b}`,
-      `${subtract} {b} [${toIt}]`,
+      `${subject} ${subtract} {b} [${toIt}]`,
       `${decrease} {a} em {b:amount}`,
       `${decrease} [${it}] em {b:amount}`,
       `{a} (diminuíd|reduzid|descontad)${participle} (em|de) {b:amount}`,
@@ -233,15 +243,16 @@ function createCommands(): PatternsByFormula {
     ],
     'a×b': [
       `${multiply} {a} (por|com|pelo) {b}`,
-      `${multiply} [${it}] por {b}`,
+      `${subject} ${multiply} [${it}] por {b}`,
       '{a} e {b} multiplicados',
       '{b:percent} (disso|disto|do (resultado|total))',
       '{b:fraction} (disso|disto|do (resultado|total))',
     ],
     'a÷b': [
       `${divide} {a} (por|em|entre|para|pra|pelo|com) {b} ${shares}`,
-      `${divide} [${it}] (por|em|entre|para|pra) {b} ${shares}`,
-      `{a} (dividid${participle}|a dividir) (por|em|entre|para|pra) {b} (pessoas|partes [iguais])`,
+      `${subject} ${divide} [${it}] (por|em|entre|para|pra) {b} ${shares}`,
+      `{a} [(dividid|repartid|rachad)${participle}|(a|pra|para) (dividir|rachar)] (por|em|entre|para|pra) {b} ${SHARES}`,
+      '{a} (rachado|(pra|para) (dividir|rachar)) (por|em|entre) {b}',
       'quantas vezes [é que] {b} cabe (em|no|dentro de) {a}',
       'quantas vezes [é que] cabe {b} (em|no|dentro de) {a}',
     ],
@@ -293,12 +304,99 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const subject = '[mas|e|e se|se] [eu|a gente]';
+  const remains = '[quanto[s] [é que|que]] [me] (sobr(a|am|ou)|resta[m]) [quanto]';
+  const have = '(tenho|tinha|tiver|tem|tens|temos|tínhamos|(estou|tô|tava|estava) com)';
+  const spend =
+    '((gast|pag[u]|emprest|us)(o|ei|a|as|ar|amos|ou)|dou|dei|der|perco|perdi|perder|vendo|vendi)';
+  const receive = '(ganh(o|ei|a|ar|amos)|receb(o|i|e|er|emos)|deposit(o|ei|ar)|me (dão|deram))';
+  const change = '([quanto (é|dá|fica|recebo|tenho|volta)|qual [é]|quanto] [o|de|meu|o meu] troco)';
+  const note = '[uma nota de]';
+  const total = '([quanto (é|dá|fica|pago)] (no total|ao todo)|quanto [eu] pago)';
+  const apply =
+    '(bot(a|e|ar|o)|põe|ponha|pôr|colo(ca|que|car|co)|jog(a|ue|ar)|apli(ca|que|car|co)|mete[r])';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b}`,
+      `(de|dos) {a} [eu] ${spend} {b}`,
+      `${spend} {b:number} (de|dos [meus]) {a:number} ${remains}`,
+      `${remains} de {a} ${subject} ${spend} {b:number}`,
+      `${remains} de {a} (com|após|depois de) {b:percent} de ${DISCOUNT}`,
+      `${change} (de|para|pra) {a:number} (se [eu] (gastei|gastar|deu)|(numa|para uma|pra uma) (compra|conta) de|pagando) {b:number}`,
+      `((pago|paguei) com|dei) ${note} {a:number} (e (deu|custa|custou)|(uma|numa) (compra|conta) de) {b:number} ${change}`,
+      `(pago|paguei|deu|custa|custou) {b:number} [e] [eu] ([pago|paguei] com|dei) ${note} {a:number} ${change}`,
+      'falta[m] (a|de) {b} (para|pra) [chegar (a|em|aos)|completar|dar] {a}',
+      'de {b:number} (para|pra) {a:number} (falta[m] quanto|quanto falta)',
+      `{a} [e|se] (tem|tiver|me (dão|deram)|ganhei|(tá|está) com) {b:percent} de ${DISCOUNT}`,
+      `{a} [e|se] (tem|tiver|me (dão|deram)|ganhei|(tá|está) com) [um] ${DISCOUNT} de {b:percent}`,
+      `(${apply}|dá|dar|faz) {b:percent} de ${DISCOUNT} ${ON} {a}`,
+      `(${apply}|dá|dar|faz) [um|o] ${DISCOUNT} de {b:percent} ${ON} {a}`,
+    ],
+    'a+b': [
+      `${have} {a} ${subject} ${receive} [mais] {b}`,
+      `{a} [e|se] (deixo|deixar|deixando) {b:percent} de gorjeta ${total}`,
+      `{b:percent} de ${SURCHARGE} ${ON} {a} ${total}`,
+      `(bot(a|e|ar|o)|põe|ponha|pôr|colo(ca|que|car|co)|jog(a|ue|ar)|mete[r]) [mais] {b:amount} (em cima ${OF}|em|sobre) {a}`,
+      `${apply} {b:percent} (de ${SURCHARGE}|a mais) ${ON} {a}`,
+      `${apply} [um[a]|o|a] ${SURCHARGE} de {b:percent} ${ON} {a}`,
+      '{a} (com|mais) {b:percent} (em cima|por cima|do garçom)',
+      '{a} [e|se] (subiu|sobe|subir|aumentou) {b:percent}',
+    ],
+    'a×b':
+      '{a:number} (artigos|itens|ingressos|bilhetes|pacotes|garrafas|caixas|unidades|peças|parcelas|prestações|pessoas) (a|de) {b:number} [cada]',
+    'a÷b': [
+      `(somos|éramos|estamos em) {b:number} [${SHARES}] [e] (a conta (é|foi|deu) [de]|deu|são|(para|pra) (pagar|dividir)) {a}`,
+      `{a} [e] (somos|éramos|estamos em) {b:number} [${SHARES}]`,
+      '[parcel(a|ar|o)] {a} [parcelado] em {b:number} (parcelas|prestações|vezes)',
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    'ah|oh|eh|ei|ih|ui|opa|epa|epá|pá|eita|oxe|oxente|uai|ué|bah|tchê|vixe|nossa|puxa|poxa|pô|putz|caramba|caraca|bolas|fogo|ora|pois|pronto|sim|ok[ay]|tá [bom|bem]|está bem|beleza|blz|vai|vá|anda|bora|vamos|vem cá|né|hein|viu',
+    'oi|olá|alô|salve|bom dia|boa (tarde|noite)|boas|tudo (bem|bom)|olh(a|e)|escut(a|e)|ouve|ouça|peraí|pera|esper(a|e)|calma|desculp(a|e)|com licença',
+    'calculadora|sayquals|siri|google|mano|mana|cara|véi|velho|bicho|brother|bro|irmão|parceiro|parça|chefe|amig(o|a)|moç(o|a)|rapaz|rapariga|menin(o|a)|guri[a]|filh(o|a)|querid(o|a)|amor|gente|galera|pessoal|malta|mãe|pai|vó|senhor[a]|meu|minha',
+    // Discourse words and politeness.
+    'bom|bem|então|aí|daí|agora|lá|cá|aqui|já [agora]|mas|assim|afinal|enfim|portanto|aliás|também|ainda|só|apenas|mesmo|por (acaso|curiosidade|exemplo)|na (verdade|real|moral)|de novo|outra vez|novamente|um (momento|instante|minutinho|bocadinho|pouquinho)',
+    'rápido|rapidinho|rapidamente|depressa|de cabeça|exatamente|exactamente|certinho|ao certo|aproximadamente|mais ou menos',
+    '[muito] obrigad(o|a|inho|inha)|brigad(o|a)|valeu|porfa|por favorzinho|fazendo favor|(faz|faça|fazes) (o|um) favor|se (puder[es]|possível|não (te importas|se importa))|(pra|para) (nós|a gente|eu)',
+    'no (total|final|fim)|ao todo|(pra|para|a) cada [um|uma|pessoa]|cada (um|uma|pessoa)|por (pessoa|cabeça)',
+    // Questions, pronouns and verbs.
+    '[a|em|com|por|pra|para] quant(o|a)[s]|qual|quais|[o|a] que [número]|como|eu|tu|você|vc|cê|a gente|nós|me|te|nos|isso|isto',
+    'é|são|era[m]|foi|ser|será|seria[m]|está|dá|dão|deu|dava|dar[á|ia]|faz[em]|fic(a|am|ar|ou|o|ará|aria|ava)|vale|sai[r|u]|resulta [em]|equivale [a]|corresponde [a]|igual [a]|representa|vão|vou',
+    'cust(a|am|ar|ava|aria)|pag(o|a|ar|amos|aria)|calha|obtenho|obtém|obtemos|tenho|temos|acontece',
+    'pode[s|m]|poderia[s]|podia[s]|posso|consegue[s]|conseguiria|quer[o|ia|es]|precis(o|ava|amos)|devo|sabe[s|r]|saberia|lembra[s|r]|acha[s]|perguntar|deixa|deixe',
+    'diz[es|er]|diga[s]|diria|fal(a|e|ar)|dás|mostr(a|e|ar)|inform(a|e|ar)|indi(ca|que)|faça|fazer|fazes|faço|manda|ajud(a|e|as|ar)',
+    '[re]calcul(a|e|as|es|o|ar|amos)|resolv(e|a|es|er)|ach(e|ar)|encontr(a|e|ar)|descobr(e|ir)|descubra|determin(a|e|ar)|verifi(ca|que|car)|confer(e|ir)|confira|confirma[r]|efetu(a|e|ar)|vê|veja|ver|vejamos',
+    '[o|a|um|uma] [novo] (resultado|resposta|solução|valor|total|preço) [exat(o|a)|final|total|a pagar]',
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    'ó|se|quando|ao|depois [de]|imagin(a|e)|supondo|suponha|suponhamos|extra(i|ia|ir)|peg(a|ue|ar|o|ando)|gost(aria|ava) de|precis(o|ava|amos) (de|da|do)|(tenho|temos) (que|de)|tem como|(dá|daria) (pra|para)|possível|(faz|faça|fazes) [me] o favor de|importas-te de|importa-se de|(és|é|seria) capaz de',
+    '[uma|outra] (pergunta|perguntinha|dúvida|coisa|coisinha) [rápida]|tira [me] uma dúvida|quebra (essa|um galho)|não (sei|[me] lembro)|esqueci|ideia de|(estou|tô) (curios(o|a)|tentando|a tentar|querendo|precisando) [para|de]',
+    'ajud(a|e|as|ar) [me] (a|com)|[de|uma] (ajuda|ajudinha|força) [com|para|pra]|respond(e|a|er) [a]',
+    `[o|a|um|uma] (resultado|resposta|solução|valor|total) [exat(o|a)] (${OF}|a|para)`,
+    `[o|a|ess(e|a)|est(e|a)|um[a]|dess(e|a)|dest(e|a)|ness(e|a)|nest(e|a)] [seguinte] (cálculo|conta|continha|operação|equação|problema|expressão) [matemátic(o|a)|de matemática] [${OF}]|[o] seguinte`,
+    '[o|a|um[a]|ess(e|a)|est(e|a)] (preço|conta|fatura|boleto|aluguel|renda|salário|ordenado|orçamento|artigo|jantar|almoço|camisa|camisola|blusa|casaco|vestido|calça[s]|tênis|sapato[s]|celular|telemóvel) [é|era|foi] [de]',
+    'me dê|dê-me',
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'a pagar|no bolso|na carteira'];
+}
+
 export function createPortugueseTable(region: string): WordTable {
   const dividedBy = region === 'PT' ? 'a dividir por' : 'dividido por';
   const bracket = '(parêntes(e|es|is))';
-  const answer = '[o|a|um|uma] (resultado|resposta|solução|valor|total)';
-  const equals =
-    '(é|são|era|será|seria[m]|dá|dão|daria|dar|faz|fazem|fica[m]|ficaria|vale|resulta [em]|equivale|sobra[m]|resta[m]|vai (dar|ser|ficar)|representa)';
   return {
     decimalSeparator: 'comma',
     groupsWithSpaces: region === 'PT',
@@ -315,30 +413,26 @@ export function createPortugueseTable(region: string): WordTable {
     ],
     closeParentheses: [`(fech(a|e|o|ar|ando)|fim de) [o|os] ${bracket}`, `${bracket} fechado`],
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands()),
     connectors:
       'e|depois|agora|então|aí|em seguida|a seguir|no final|isso|isto|tudo|(o|esse) (resultado|total)',
     listJoiners: 'e|com',
     articles: 'o|a|[o] número',
-    currencies: { '€': '[de] euro[s]', $: '[de] dólar[es]', R$: 'r$|[de] (real|reais)' },
-    leadIns: [
-      'ei|oi|olá|ó|olha|escuta|ouve|ok[ay]|bom|bem|então|e|aí|agora|lá|cá|vamos [ver]|bom dia|boa (tarde|noite)|já agora',
-      'por (favor|gentileza|acaso)|[se] faz favor|desculp(a|e)|calculadora|sayquals|[uma] (pergunta|dúvida) [rápida]|rápido|rapidinho|exatamente|aproximadamente|só|mesmo',
-      `[a] quant(o|a)[s]|qual|quais|[o|a] que [número]|como|${equals} [igual [a]]`,
-      'eu|tu|você|vc|a gente|nós|me|nos|(pra|para) mim',
-      'pode[s]|poderia[s]|podia[s]|posso|consegue[s]|conseguiria|quero|queria|gost(aria|ava) de|preciso [de|da|do]|precisava [de]|tenho (que|de)|tem como|(dá|daria) (pra|para)|é possível',
-      'sabe[s|r]|saberia|ajud(a|e|as|ar) [me] [a|com|aqui]|[de] ajuda (com|para)|(estou|tô) (curioso|curiosa|tentando|a tentar) [para]',
-      'diz[es|er]|diga|fal(a|e|ar)|dê|dás|mostr(a|e|ar)|inform(a|e|ar)|indi(ca|que)|faça|fazer|fazes',
-      'calcul(a|e|as|o|ar)|resolv(e|a|es|er)|ach(a|e|ar)|encontr(a|e|ar)|descobr(e|ir)|descubra|determin(a|e|ar)|verifi(ca|que|car)|confer(e|ir)|efetu(a|e|ar)|extra(i|ia|ir)|vê|veja|ver|peg(a|ue|ar|o)',
-      `${answer} [exat(o|a)] [${OF}|a|para]|respond(e|a|er) [a]`,
-      `[o|a|ess(e|a)|est(e|a)|um[a]|dess(e|a)|dest(e|a)] [seguinte] (cálculo|conta|continha|operação|equação|problema|expressão) [matemátic(o|a)|de matemática] [${OF}]|isso|isto|o seguinte`,
-      'obtenho|obtém|obtemos|tenho|acontece|se|quando|ao|depois de',
-    ],
-    closings: [
-      'por (favor|gentileza)|[se] faz favor|[muito] obrigad(o|a)|valeu|(pra|para) mim|exatamente|aproximadamente|então|no total|ao todo|rápido|agora|mesmo|aí',
-      `${equals}|igual [a]|[a] quanto[s]|[o|a] quê|qual|[eu] (obtenho|tenho)|[você] sabe[s]|me (diz|diga)|diz-me`,
-      answer,
-    ],
+    currencies: {
+      '€': '[de] euro[s]',
+      $: '[de] dólar[es]',
+      '£': 'libra[s] esterlina[s]',
+      // In Portugal a conto is a thousand escudos.
+      R$: ['r$|[de] (real|reais)', region === 'PT' ? [] : 'conto[s]|pila[s]|mango[s]'].flat(),
+      paus: 'pau[s]',
+      AOA: 'kwanza[s]',
+      MZN: 'metica(l|is)',
+    },
+    fillers:
+      'hum|hmm|ahn|hã|éé|tipo [assim]|digamos|por (favor|gentileza)|[se] faz favor|(pra|para) mim',
+    remainderWords: 'sobr(a|am|ar|ou|aram)|resta[m]',
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 vezes 7', expression: '12×7' },
       {

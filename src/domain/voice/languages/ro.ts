@@ -1,5 +1,10 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const DISCOUNT = '([o|un] (reducere[a]|discount[ul]|rabat))';
+const SURCHARGE =
+  '([un|o] (tva[ul]|tax(ă|e)|bacșiș|adaos [comercial]|dobândă|comision|majorare|mărire|creștere))';
+const SHARES = '([de] (părți [egale]|persoane|oameni|inși|prieteni|copii|colegi))';
 
 function createCardinals(): FormsByValue {
   const teenStems = {
@@ -104,6 +109,7 @@ function createNumbers(): NumberTable {
       '1/4': 'sfert[ul] [de]|un sfert de',
       '3/4': 'trei sferturi de',
     },
+    currencySubunits: '[de] (ban[i]|cen(t|ți)|eurocenți)',
     mixedNumberJoiners: 'și|(întreg|întregi) [și]',
     offsetsAfter: { '1/2': 'jumate|jumătate' },
   };
@@ -121,8 +127,6 @@ function createTerms(): PatternsByFormula {
   const root = '(radical[ul]|rădăcin(a|ii))';
   const of = '[din|de|a|al|pentru]';
   const between = '[dintre|între|lui|numerelor|(celor|acestor) (două|trei) numere|a|de]';
-  const discount = '[o|un] (reducere[a]|discount[ul]|rabat)';
-  const surcharge = '(tva|tax(ă|e)|bacșiș|adaos|dobândă|comision)';
   const than = '(decât|ca|de)';
   return {
     'a^2': [`{a} ${raised} pătrat`, '{a} pătrat', `pătratul ${of} {a}`],
@@ -146,25 +150,25 @@ function createTerms(): PatternsByFormula {
     'a×b': [
       '{a:percent} [din|de|de la] {b}',
       '{a:fraction} (din|lui|a lui|numărului) {b}',
-      `{a:percent} ${surcharge} (din|la|pentru) {b}`,
+      `{a:percent} ${SURCHARGE} (din|la|pentru) {b}`,
       `(produsul|înmulțir(ea|ii)) ${between} {a} cu {b}`,
       `de {b:number} [de] ori (mai (mult|mare) ${than}|cât) {a}`,
       'de {a:number} [de] ori [câte] {b}',
     ],
     'a+b': [
-      `[cu] {b:amount} mai (mult|mare) ${than} {a}`,
+      `cu {b:amount} mai (mult|mare) ${than} {a}`,
       `(suma|adun(area|ării)) ${between} {a} cu {b}`,
-      `{a} (cu|plus) ${surcharge} [de] {b:percent}`,
-      `{a} (cu|plus) {b:percent} (${surcharge}|în plus)`,
+      `{a} (cu|plus) ${SURCHARGE} [de] {b:percent}`,
+      `{a} (cu|plus) {b:percent} (${SURCHARGE}|în plus)`,
     ],
     'a−b': [
       `diferenț(a|ei) [lui|numerelor] {a:expression} și {b}`,
       'scăder(ea|ii) [lui] {b} din {a}',
-      `[cu] {b:amount} mai (puțin|mic) ${than} {a}`,
-      `{a} (cu|după|minus) ${discount} [de] {b:percent}`,
-      `{a} (cu|după|minus) {b:percent} ${discount}`,
-      `${discount} [de] {b:percent} (din|la|pe|de la|pentru) {a}`,
-      `{b:percent} ${discount} (din|la|pe|de la|pentru) {a}`,
+      `cu {b:amount} mai (puțin|mic) ${than} {a}`,
+      `{a} (cu|după|minus) ${DISCOUNT} [de] {b:percent}`,
+      `{a} (cu|după|minus) {b:percent} ${DISCOUNT}`,
+      `${DISCOUNT} [de] {b:percent} (din|la|pe|de la|pentru) {a}`,
+      `{b:percent} ${DISCOUNT} (din|la|pe|de la|pentru) {a}`,
     ],
     '|a−b|': 'diferenț(a|ei) (dintre|între) {a:expression} și {b}',
     'a÷b': [
@@ -173,6 +177,7 @@ function createTerms(): PatternsByFormula {
       `de {b:number} [de] ori mai (puțin|mic) ${than} {a}`,
     ],
     a: [
+      '(în|între) parantez(ă|e) {a:sum}',
       `(sum(a|ei)|totalul|adun(area|ării)) ${between} {a:sum}`,
       `(produsul[ui]|înmulțir(ea|ii)) ${between} {a:product}`,
     ],
@@ -181,7 +186,7 @@ function createTerms(): PatternsByFormula {
     'a×2': [`dublu[l] ${of} {a}`, '{a} dublat'],
     'a×3': [`triplu[l] ${of} {a}`, '{a} triplat'],
     'a×4': `cvadruplul ${of} {a}`,
-    'a×12': '{a:number} duzin(ă|i)',
+    'a×12': ['{a:number} duzin(ă|i)', '{a:fraction} duzină'],
     '1÷a': `inversul ${of} {a}`,
   };
 }
@@ -189,10 +194,10 @@ function createTerms(): PatternsByFormula {
 /** The imperative, subjunctive and present tense of each operation's verbs. */
 function createVerbs(): Record<'add' | 'subtract' | 'multiply' | 'divide', string> {
   return {
-    add: '(adun[ă|i|ăm|ați]|adaug[ă|i]|adăug(a|ăm|ați))',
-    subtract: '(scad[e|ă]|scazi|scăd(ea|em|eți))',
-    multiply: '(înmulț(ește|ești|esc|i|im|iți)|multiplic[ă|i|ați])',
-    divide: '(împart[e]|împarți|împărț(im|iți|ește)|divide|divizează)',
+    add: '((adun[ă|i|ăm|ați]|adaug[ă|i]|adăug(a|ăm|ați)) [mi])',
+    subtract: '((scad[e|ă]|scazi|scăd(ea|em|eți)) [mi])',
+    multiply: '((înmulț(ește|ești|esc|i|im|iți)|multiplic[ă|i|ați]) [mi])',
+    divide: '((împart[e]|împarți|împărț(im|iți|ește)|divide|divizează) [mi])',
   };
 }
 
@@ -206,28 +211,37 @@ function createCommands(): PatternsByFormula {
   const increase = '(măr(ește|iți|it|i)|crește[ți]|crescut|major(ează|at|ați))';
   const decrease = '(micșor(ează|at|ați)|redu[ce|s|ceți]|diminu(ează|at))';
   const raise = 'ridic[ă|i|ăm|ați]';
-  const parts = '([de] (părți [egale]|persoane))';
   return {
     'a+b': [
       `${add} {b} (la|peste) {a}`,
-      `la {a} [mai] ${add} {b}`,
+      `la {a} [dacă] [mai] ${add} {b}`,
       '{b} (adăugat|adunat) la {a}',
       `${add} ${toResult} {b}`,
       `${add} {b} ${toResult}`,
       `${combine} ${objectMarker} {a} cu {b}`,
       `${combine} [${result}] cu {b}`,
-      '{a} și [cu] {b} (împreună|în total|adunate|fac)',
+      '{a} și [cu] {b} (împreună|în total|la un loc|adunate|[cât] fac|cât face)',
       '{a} și cu {b}',
       `${increase} {a} cu {b:amount}`,
       `${increase} [${result}] cu {b:amount}`,
-      'cât (face|fac|e|este) {a:number} și [cu] {b:number}',
+      '(cât (face|fac|e|este|dă|dau|iese)|în total|împreună|la un loc) {a:number} și [cu] {b:number}',
+      `${add} {b:percent} ${SURCHARGE} (la|peste) {a}`,
+      `${add} ${SURCHARGE} [de] {b:percent} (la|peste) {a}`,
+      `${add} {b:percent} ${SURCHARGE}`,
+      `${add} ${SURCHARGE} [de] {b:percent}`,
+      `la {a} [dacă] [mai] ${add} {b:percent} [${SURCHARGE}]`,
     ],
     'a−b': [
       `${subtract} ${objectMarker} {b} (din|de la) {a}`,
-      `din {a} ${subtract} {b}`,
+      `din {a} [dacă] (${subtract}|iau|iei|luăm|sco(t|ți|atem|ate)) {b}`,
+      `${subtract} {b:percent} ${DISCOUNT} (din|de la|la) {a}`,
+      `${subtract} ${DISCOUNT} [de] {b:percent} (din|de la) {a}`,
+      `${subtract} {b:percent} ${DISCOUNT}`,
+      // "Fără" before a percentage or a fraction may mean a net price or a time of day.
+      '{a} fără {b:number}',
       `${subtract} din {a:number} {b}`,
       '{b} scăzut[e] din {a}',
-      '(ia|scoate) {b:number} din {a}',
+      '(ia|iau|iei|luăm|sco(t|ți|atem|ate)) {b:number} din {a}',
       `${subtract} ${fromResult} {b}`,
       `${subtract} {b} ${fromResult}`,
       `(${decrease}|${subtract}) {a} cu {b:amount}`,
@@ -244,7 +258,7 @@ function createCommands(): PatternsByFormula {
       `{b:fraction} ${fromResult}`,
     ],
     'a÷b': [
-      `${divide} ${objectMarker} {a} (la|cu|în|prin|între) {b} [${parts}]`,
+      `${divide} ${objectMarker} {a} (la|cu|în|prin|între) {b} [${SHARES}]`,
       `${divide} ${result} (la|cu|în|prin) {b}`,
       `${decrease} {a} de {b} [de] ori`,
       `${decrease} [${result}] de {b} [de] ori`,
@@ -267,6 +281,11 @@ function createCommands(): PatternsByFormula {
     ],
     'a×2': ['dubl(ează|ați) {a}', `dubl(ează|ați) [${result}]`],
     'a×3': ['tripl(ează|ați) {a}', `tripl(ează|ați) [${result}]`],
+    'a×(1+b)': [`${increase} {a} cu {b:fraction}`, `${increase} [${result}] cu {b:fraction}`],
+    'a×(1−b)': [
+      `(${decrease}|${subtract}) {a} cu {b:fraction}`,
+      `${decrease} [${result}] cu {b:fraction}`,
+    ],
     'a÷b×100': [
       '(cât la sută|ce procent) (e|este|reprezintă|înseamnă) {a} din {b}',
       '(cât la sută|ce procent) din {b} (e|este|reprezintă|înseamnă) {a}',
@@ -275,13 +294,93 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const subject = '[și|dar|și dacă|dacă] [eu] [mai]';
+  const have = '(am|aveam|ai|avem|am avut)';
+  const spend =
+    '(cheltui[esc|m|e]|dau|dai|plăt(esc|ești|im)|pierd|vând|împrumut|am (cheltuit|dat|plătit|pierdut))';
+  const change = '([cât|ce] [e|este] rest[ul] [primesc|iau|îmi dă|am]|cât primesc (rest|înapoi))';
+  const total = '([cât (face|fac|vine|iese|plătesc)] (în total|cu totul)|cât plătesc)';
+  const apply = '(pun[e|em|eți|i]|pui|bag[ă]|aplic[ă|ăm])';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b}`,
+      `din {a} [dacă] ${spend} {b}`,
+      `${spend} {b:number} din {a:number}`,
+      `rămân[e] din {a} (după|cu) ${DISCOUNT} [de] {b:percent}`,
+      `rămân[e] din {a} (după|cu) {b:percent} ${DISCOUNT}`,
+      `${change} (de la|din|la) {a:number} (dacă (plătesc|costă|am de plată)|pentru) {b:number}`,
+      `(costă|plătesc|am de plată) {b:number} [și] ([plătesc] cu|dau) {a:number} ${change}`,
+      `(plătesc cu|dau) {a:number} [și] (costă|face|pentru) {b:number} ${change}`,
+      '(lipse(ște|sc)|mai (trebuie|e|este)) de la {b} până la {a}',
+      `{a} [și|dacă] (am|are|primesc|îmi (face|dă)) {b:percent} ${DISCOUNT}`,
+      `{a} [și|dacă] (am|are|primesc|îmi (face|dă)|la) ${DISCOUNT} [de] {b:percent}`,
+      `${apply} {b:percent} ${DISCOUNT} (la|pe) {a}`,
+      `${apply} ${DISCOUNT} [de] {b:percent} (la|pe) {a}`,
+      '{a} [se] (ieftinește|ieftinit|reduce) cu {b:amount}',
+    ],
+    'a+b': [
+      `${have} {a} ${subject} (primesc|câștig|iau|am (primit|câștigat)) [încă] {b}`,
+      `${apply} {b:percent} [${SURCHARGE}|în plus] (la|peste|pe) {a}`,
+      `${apply} ${SURCHARGE} [de] {b:percent} (la|peste|pe) {a}`,
+      'pun[e|em] {b:number} (la|peste) {a}',
+      `la {a} [mai] ${apply} {b}`,
+      `{b:percent} ${SURCHARGE} (la|din) {a} ${total}`,
+      '{a} [se] (scumpește|scumpit|mărește) cu {b:amount}',
+    ],
+    'a×b':
+      '{a:number} [de] (bucăți|bilete|pachete|sticle|cutii|persoane|rate) (a|la|de|cu) [câte] {b:number} [bucata]',
+    'a÷b': [
+      `{a} [împărți(t|ți|te)|de împărțit] (la|în|între|pentru) {b:number} ${SHARES}`,
+      '{a} de împărțit (la|în|între) {b}',
+      `{a} [și] suntem {b:number} [${SHARES}]`,
+      `suntem {b:number} [${SHARES}] [și] (nota (e|este) [de]|avem de (plată|împărțit)) {a}`,
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    'ah|oh|of|aha|ei|hei|bă[i]|mă[i]|bre|vai|aoleu|mamă|na|no|ia|iaca|uite|hai[de|deți]|da|ok[ay]|bine|bun|gata|așa|stai|stați|auzi[ți]|ascultă|scuz(e|ă|ați)|pardon',
+    "salut[are]|bună [ziua|seara|dimineața]|alo|servus|noroc|calculator[ule]|sayquals|siri|google|frate|frățioare|bro|coaie|boss|șefu[le]|vere|omule|prietene|măi omule|băiete|dragă|draga mea|dragul meu|puiule|maică|mami|tati|tată|nene|domnule|dom'le|doamnă",
+    // Discourse words and politeness.
+    'deci|păi|apăi|adică|dar|acum[a]|acu|atunci|apropo|totuși|oare|cumva|practic|de fapt|până la urmă|de exemplu|din nou|mai|aici|doar|numai|un (pic|moment)|oleacă|puțin|o clipă',
+    'repede|rapid|repejor|iute|imediat|exact|mai exact|fix|aproximativ|cam|mulțumesc [frumos|mult|anticipat]|mersi [mult|frumos]|merci|please|dacă (poți|puteți|se poate)|(fii|fiți) (bun[ă]|amabil[ă]|drăguț[ă]|atent[ă])',
+    'în (total|final)|la final|cu totul|de (persoană|căciulă|om)|[de|pentru] fiecare|fiecăruia',
+    // Questions, pronouns and verbs.
+    '[cu|la] cât[e|ă]|câți|care|ce|cum|asta|aia|îmi|mi|îți|ți|îl|se|ne|eu|tu|noi|să|ar|aș|ai|ați|va|vor',
+    'face|fac|făcea|e|este|sunt|era|fi|fie|îi|i|dă|dau|ies[e]|iasă|ieși|vin[e]|veni|revine|rezultă|înseamnă|reprezintă|egal[ă] [cu]|ajung[e]|costă|plăt(esc|ește|im)|obțin[em|i]|am|avem|devine',
+    'pot|poți|puteți|putea|ști(u|i|ți)|vreau|vrei|vrea|voiam|dori|doresc|trebui(e|a)|încearcă|întreb|crezi|văd|vezi|vedem|vedea',
+    'spu(ne|neți|i)|zi|zici|zice[ți]|arată|arăți|dai|dați|afl[u|ă|i|ăm]|ajut(ă|a|i|ați)',
+    'calcul(ează|ezi|ez|a|ați|ăm)|socot(ește|ești|i|iți)|rezolv[ă|i|ați]|găse(ște|ști)|determină|verific(ă|i|ați)|fă|faci|faceți|facem|efectuează',
+    'rezultat[ul] [final]|răspuns[ul]|valoarea|soluți(a|e)|total[ul]|preț[ul] [final|nou]',
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    // Alone, "mie" (to me) and "nouă" (to us) are the numbers 1000 and 9.
+    '(mi|îmi) și mie|(spu(i|ne)|zi[ci|ce]|calcul(ezi|a)|faci|face|dai|arăți) și mie|ne și nouă|mie îmi|(ajut(ă|a|i) [mă]) și pe mine [cu|la]',
+    'și|iar|dacă|când|să (zicem|presupunem) [că]|că|nevoie [de]|ajut(ă|a|i|ați) [mă] (cu|la)|nu (mai știu|știu|țin minte)|am uitat|idee|o (întrebare|curiozitate|chestie) [rapidă|scurtă]|curio(s|asă)|pentru temă',
+    'rezultat[ul] (pentru|la|lui|de la)|răspuns[ul] (pentru|la)|valoarea pentru|soluți(a|e) (pentru|la)',
+    '[această|următo(area|rul)|un|o] (calcul[ul|ului]|operați(a|e|ei)|ecuați(a|e|ei)|problem(a|ei)|expresi(a|ei)|socoteala|întrebare)',
+    '[un|o] (preț[ul]|nota [de plată]|factura|chiria|salariu[l]|pensia|buget[ul]|geacă|bluză|rochie|pantofi[i]|telefon[ul]) [e|este] [de]',
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'de plată|de plătit|și care (e|este) rezultatul'];
+}
+
 export function createRomanianTable(): WordTable {
   const { add, subtract, multiply, divide } = createVerbs();
   const bracket = 'parantez(ă|e|ei)';
   const open = '(deschi(de|d|dem|deți|zi|să|s)|stângă)';
   const close = '(închi(de|d|dem|deți|zi|să|s)|dreaptă)';
-  const equals =
-    '(face|fac|e|este|sunt|îi|dă|dau|iese|vine|rezultă|înseamnă|reprezintă|egal[ă] [cu]|(ar|va) (fi|face|da))';
   return {
     decimalSeparator: 'comma',
     numbers: createNumbers(),
@@ -294,28 +393,21 @@ export function createRomanianTable(): WordTable {
     openParentheses: `[se] [${open}] [o] ${bracket}|${bracket} ${open}`,
     closeParentheses: `[se] [${close}] ${bracket}|${bracket} ${close}`,
     terms: createTerms(),
-    commands: createCommands(),
-    connectors: 'și|iar|apoi|după (aceea|aia|care)|acum|la final|totul|tot|asta|rezultatul|egal',
+    commands: mergeForms(createCommands(), createMoneyCommands()),
+    connectors:
+      'și|iar|dacă|apoi|după (aceea|aia|care)|acum|la final|totul|tot|asta|rezultatul|egal',
     listJoiners: 'și [cu]',
     articles: 'numărul[ui]|numerele|cifra|lui',
-    currencies: { lei: '[de] (lei|leu|ron)', '€': '[de] euro', $: '[de] dolar[i]' },
-    // "Mie" (to me) and "nouă" (to us) are omitted: they match the numbers 1000 and 9.
-    leadIns: [
-      'salut|bună [ziua]|hei|alo|ok|bine|deci|păi|hai|și|dar|acum|auzi|calculator[ule]|sayquals',
-      '(te|vă) rog [frumos]|scuze|repede|rapid|doar|exact|aproximativ|oare|cam|în total',
-      `cât[e|ă]|câți|cu cât|care|ce|cum|${equals}|rămân[e]|obțin[em|i]`,
-      'îmi|mi|îl|se|pentru mine|eu|tu|să|mă|dacă|când|cumva',
-      'poți|puteți|(ai|ați) putea|știi|știți|vreau|aș (vrea|dori)|doresc|am nevoie [de]|trebuie|încearcă|mă întreb',
-      'spune[ți]|spui|zi|zici|zice[ți]|arată|arăți|dai|dați|știu|afl[u|ă|i]',
-      'calcul(ează|ezi|ez|a|ați|ăm)|socot(ește|ești)|rezolv[ă|i|ați]|găse(ște|ști)|determină|verifică|fă|faci|ia|efectuează',
-      'ajut(ă|a|i) [mă] [cu|la]|rezultat[ul] [pentru|la|lui|de la]|răspuns[ul] [pentru|la]|valoarea [pentru]|soluți(a|e) [pentru|la]',
-      '[această|următo(area|rul)] (calcul[ul|ului]|operați(a|e|ei)|ecuați(a|e|ei)|problem(a|ei)|expresi(a|ei)|socoteala|întrebare)',
-    ],
-    closings: [
-      '(te|vă) rog [frumos]|mulțumesc [frumos]|mersi|pentru mine|repede|exact|în total',
-      `cât|cu cât|ce|asta|${equals}|rămân[e]|obțin[em|i]|îmi`,
-      '[și] [care (e|este)] rezultatul|calculează',
-    ],
+    currencies: {
+      lei: '[de] (lei|leu|ron[i])',
+      '€': '[de] euro[i]',
+      $: '[de] dolar[i]',
+      '£': '[de] lir(ă|e) [sterline]',
+    },
+    fillers: 'ăă[ă]|îî[î]|ăm|hm[m]|mm|gen|(te|vă) rog [frumos|mult]|pentru mine',
+    remainderWords: 'rămân[e]|rămas|rămâi',
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 ori 7', expression: '12×7' },
       { category: 'basic', transcript: 'scade 18 din 250', expression: '250−18' },

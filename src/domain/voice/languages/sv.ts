@@ -1,5 +1,9 @@
 import { appendEndings, groupForms, mergeForms } from '../lexicon/forms';
-import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+import type { Forms, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
+
+const SURCHARGE = '(moms|skatt|dricks|påslag|ränta|ökning|höjning|marginal|avgift|provision)';
+const DISCOUNT = '(rabatt|avdrag|rea)';
+const SHARES = '(personer|pers|stycken|kompisar|vänner|barn|[lika [stora]] delar)';
 
 function createNumbers(): NumberTable {
   const teens = {
@@ -85,6 +89,7 @@ function createNumbers(): NumberTable {
       4: 'kvart[s]',
     }),
     fractions: { '1/2': 'halv[t]' },
+    currencySubunits: 'öre[n]|cent',
     mixedNumberJoiners: 'och|hel[a] [och]',
   };
 }
@@ -92,8 +97,6 @@ function createNumbers(): NumberTable {
 function createTerms(): PatternsByFormula {
   const of = '(ur|av|på|från)';
   const numbers = '[talen]';
-  const surcharge = '(moms|skatt|dricks|påslag|ränta|ökning|höjning|provision)';
-  const discount = '(rabatt|avdrag|rea)';
   const raised = '(upphöj(t|d|da)) (till|i|med)';
   return {
     'a^2': ['{a} [upphöjt] [i|till] kvadrat', '{a} kvadrera(t|d)', 'kvadraten (på|av) {a}'],
@@ -119,17 +122,17 @@ function createTerms(): PatternsByFormula {
     ],
     'a+b': [
       `(summa[n]|totalen|totalsumman) av ${numbers} {a:expression} och {b}`,
-      '{b} (mer|större|fler|högre) än {a}',
+      '{b} (mer|fler) än {a}',
       '{b:percent} (ovanpå|(påslag|ökning|höjning) på) {a}',
-      `{a} (med|plus) {b:percent} ([i] ${surcharge}|extra)`,
+      `{a} (med|plus) {b:percent} ([i] ${SURCHARGE}|extra)`,
     ],
     '|a−b|': `(skillnad|differens)[en] mellan ${numbers} {a:expression} och {b}`,
     'a−b': [
       `(skillnad|differens)[en] av ${numbers} {a:expression} (och|minus) {b}`,
-      '{b} (mindre|färre|lägre) än {a}',
-      `{b:percent} [i] ${discount} (på|av|från) {a}`,
-      `{a} [med|minus|efter] {b:percent} [i] ${discount}`,
-      `{a} (med|efter) [en|ett] ${discount} på {b:percent}`,
+      '{b} (mindre|färre) än {a}',
+      `{b:percent} [i] ${DISCOUNT} (på|av|från) {a}`,
+      `{a} [med|minus|efter] {b:percent} [i] ${DISCOUNT}`,
+      `{a} (med|efter) [en|ett] ${DISCOUNT} på {b:percent}`,
     ],
     'a÷b': [
       '(kvot[en]|förhållandet) (av|mellan) {a:expression} (och|genom|delat (med|på)) {b}',
@@ -165,25 +168,28 @@ function createCommands(): PatternsByFormula {
   const subtract = conjugate('subtrahera|minusa');
   const pull = conjugate('dra[g]|ta[g]');
   const multiply = conjugate('multiplicera|gångra');
-  const divide = conjugate('dela|dividera|fördela');
+  const divide = conjugate('dela|dividera|fördela|splitta');
   const increase = conjugate('öka|höj[a|e]');
   const decrease = conjugate('minska|sänk[a|e]|reducera');
   const raise = conjugate('upphöj[a|e]|höj[a|e] upp');
-  const shares = '[personer|[lika [stora]] delar]';
+  const shares = `[${SHARES}]`;
   return {
     'a+b': [
       `${add} [${together}] {a} (och|med) {b}`,
       `${conjugate('lägg[a|e]|räkna|slå')} ${together} {a} (och|med) {b}`,
       `${add} [på] {b} (till|på) {a}`,
       `${put} [till|på] {b} (till|på) {a}`,
-      `${put} [till|på] {b:percent} [i] (moms|skatt|dricks) (till|på) {a}`,
+      `${put} [till|på] {b:percent} [i] ${SURCHARGE} (till|på) {a}`,
       `${put} (till|på) [ytterligare] {b} [(till|på) ${it}]`,
       `${add} [på|med] {b} [(till|på) ${it}]`,
       `${increase} {a} med {b:amount}`,
       `${increase} [${it}] med {b:amount}`,
       '{a} (öka(t|d)|höj(t|d)) med {b:amount}',
-      '{a} och {b} (tillsammans|ihop|sammanlagt|blir|är)',
-      '(vad|hur mycket) (är|blir) {a:number} och {b:number}',
+      '{a} och {b} (tillsammans|ihop|sammanlagt|totalt|[vad|hur mycket] (blir|är|gör))',
+      '((vad|hur mycket) (är|blir|gör) [det]|tillsammans|sammanlagt|totalt) {a:number} och {b:number}',
+      '(vad|vilket tal) (är|blir) {b:operand} (mer|större|högre) än {a}',
+      `${put} (till|på) {b:percent} [i] ${SURCHARGE}`,
+      `${put} (till|på) ${SURCHARGE} [på|med] {b:percent} (till|på) {a}`,
     ],
     'a−b': [
       `${subtract} {b} (från|ifrån|av|ur) {a}`,
@@ -194,6 +200,9 @@ function createCommands(): PatternsByFormula {
       `${pull} (bort|av|ifrån) {b} [från ${it}]`,
       `${subtract} [med] {b} [från ${it}]`,
       `från {a} ${pull} [bort|av] {b}`,
+      '(vad|vilket tal) (är|blir) {b:operand} (mindre|lägre) än {a}',
+      `${pull} [bort|av] {b:percent} [i] ${DISCOUNT} (från|på|av) {a}`,
+      `${pull} (bort|av) {b:percent} [i] ${DISCOUNT}`,
       `${decrease} {a} med {b:amount}`,
       `${decrease} [${it}] med {b:amount}`,
       '{a} (minska(t|d)|sänk(t|d)|reducera(t|d)|subtrahera(t|d)) med {b:amount}',
@@ -209,7 +218,8 @@ function createCommands(): PatternsByFormula {
     'a÷b': [
       `${divide} [upp] {a} [lika] (med|på|i|genom|mellan) {b} ${shares}`,
       `${divide} [${it}] (med|på|i|genom|mellan) {b} ${shares}`,
-      '{a} [upp|för]dela(t|d) (på|i|mellan) {b} (personer|[lika [stora]] delar)',
+      `{a} [[upp|för]dela(t|d) [lika]|(ska delas|att dela) [lika]] (på|i|mellan|med) {b} ${SHARES}`,
+      '{a} (ska delas|delas|att dela) [lika] (på|i|mellan|med) {b}',
       'hur många gånger (går|ryms|får) {b} [plats] i {a}',
       'hur många gånger {b} (går|ryms) i {a}',
     ],
@@ -258,6 +268,7 @@ function createCommands(): PatternsByFormula {
       `${pull} [bort|av] {b:fraction} från {a}`,
       `${pull} (bort|av) {b:fraction} (av|på) {a}`,
     ],
+    '?': '(är|e|blir) {a:operand} (mer|fler|mindre|färre) än {b}',
     'a÷b×100': [
       'hur (många|mycket) procent (är|utgör) {a} av {b}',
       'hur (många|mycket) procent av {b} (är|utgör) {a}',
@@ -266,9 +277,85 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Commands for prices, bills and running totals. */
+function createMoneyCommands(): PatternsByFormula {
+  const subject = '[och|men] [jag|du|vi]';
+  const have = '((har|hade) [jag|du|vi|man])';
+  const spend =
+    '(spendera(r|de)|betala(r|de)|(handla(r|de)|köp(er|te)) för|gör av med|gjorde av med|(ger|gav) bort|lånar ut|förlora(r|de)|använder|säljer)';
+  const change =
+    '((hur mycket|vad) (får|ska) (jag|man) [få|ha] (tillbaka|i växel)|[vad blir|hur mycket] växel[n])';
+  const total =
+    '([(vad|hur mycket) blir det] (totalt|sammanlagt)|(vad|hur mycket) (ska jag betala|betalar jag))';
+  return {
+    'a−b': [
+      `${have} {a} ${subject} ${spend} {b}`,
+      `av {a} [om] [jag|man] ${spend} [jag] {b}`,
+      `${spend} {b:number} av mina {a:number}`,
+      `(kvar|återstår) av {a} (efter|med) {b:percent} [i] ${DISCOUNT}`,
+      '(kvar|återstår) av {a} (om|när) (jag|man|du) (tar|drar) (bort|av) {b}',
+      `${change} på {a} om (det kostar|jag handlar för) {b}`,
+      `betalar {b:number} med {a:number} [${change}]`,
+      `kostar {b:number} [och] jag (betalar med|ger|lämnar) {a:number} [${change}]`,
+      `betalar med {a:number} [och] det kostar {b:number} [${change}]`,
+      '(fattas|saknas) [det] (från|på) {b} [upp] till {a}',
+      `{a} [och|om] (jag får|man får|det är|får) {b:percent} [i] ${DISCOUNT}`,
+      '{a} [är] (nedsatt|rabattera(t|d)) [med] {b:percent}',
+      '{a} [blir|är] {b:percent} billigare',
+    ],
+    'a+b': [
+      `${have} {a} ${subject} (får|fick|tjänar|vinner|sätter in) {b} [till|mer]`,
+      `{a} (exklusive|ex|exkl|utan) moms (plus|med) {b:percent} [moms]`,
+      `{a} (med|plus) [en|ett] ${SURCHARGE} [på] {b:percent}`,
+      '{a} [som] (höjs|ökar|stiger|går upp) [med] {b:percent}',
+      '{a} [blir] {b:percent} dyrare',
+      `{b:percent} [i] ${SURCHARGE} på {a} ${total}`,
+    ],
+    'a×b': '{a:number} (stycken|st|biljetter|paket|flaskor|personer) à {b:number} [styck[et]]',
+    'a÷b': [
+      `{a} [och] vi är {b:number} [${SHARES}] [som delar]`,
+      `är {b:number} [${SHARES}] (som (ska dela|delar) på|och notan (är|blev) [på]|och ska dela på) {a}`,
+      `{b:number} ${SHARES} (delar|ska dela) på {a}`,
+    ],
+  };
+}
+
+/** Words that are ignored both before and after the calculation. */
+function createNeutralWords(): string[] {
+  return [
+    // Interjections, greetings and terms of address.
+    'åh|ah|oj|aha|jaha|jaså|ja|jo|japp|tja|nja|nå[väl]|ok[ej|ay]|bra|fint|jaja|fan|usch|vänta|lyssna|hörru [du]|hördu|hörni|kom igen|ursäkta|förlåt|få se|nu ska vi se|ett ögonblick',
+    'hej[san]|hallå|tjena[re]|tjabba|god (morgon|dag|kväll)|miniräknare[n]|kalkylator[n]|sayquals|siri|google|kompis|polarn|mannen|bror|brorsan|grabben|gubben|gumman|vännen|min vän|älskling|hjärtat|lilla|kära|mamma|pappa|mormor|farmor|chefen',
+    // Discourse words and politeness.
+    'så|men|nu|då|ju|väl|nog|också|ändå|förresten|egentligen|faktiskt|kanske|möjligen|händelsevis|bara|lite|först|här|där|igen|till exempel|en gång till|i så fall|för säkerhets skull',
+    'snabbt|fort|snabbis|genast|i huvudet|exakt|precis|ungefär|cirka|på ett ungefär|tack [så (mycket|hemskt mycket)|på förhand|ska du ha]|tackar|vänligen|gärna|please|snäll|gullig|till mig',
+    'totalt|sammanlagt|allt som allt|i slutändan|per (person|skalle|man|näsa)|var och en|vardera',
+    // Questions, pronouns and verbs.
+    'vad|va|hur (mycket|många|stor[t]|dyr[t])|hur|vilke(t|n) [tal]|det [här|där]|detta|den|de|dom|jag|du|man|vi|mig|mej|oss|dig',
+    'är|e|var|blir|bli|blev|vara|vore|gör|göra|ger|får|få|fås|har|ha|lika med|lika|kosta[r]|betala[r]|landar [det|jag|vi|man] på|hamnar [det|jag|vi|man] på|går [det] på|kommer [att]',
+    'kan|kunna|kunde|skulle|vill|vilja|ville|behöver|måste|ska|vet|veta|undra(r|de)|tror|minns|ihåg|fråga|se|säg[a|er]|berätta|tala om|ge|visa|ange|hjälp[a|er]',
+    'räkna[r] [ut|fram]|beräkna[r]|kalkylera|lös[a|er]|hitta|bestäm[ma]|[dubbel]kolla|kontrollera|lista ut',
+    '[det nya|nya] (svar[et]|resultat[et]|lösning[en]|värde[t]|[slut|total]summan|[slut|total]pris[et]|belopp[et])',
+  ];
+}
+
+function createLeadIns(): Forms {
+  return [
+    ...createNeutralWords(),
+    'och|om|när|ifall|att|säg att|anta[g] [att]|låt (oss|säga|mig)|försöker|går det att|snäll (och|att)|hjälp[a] [mig] (med|att)|hjälp med|räkna[r] på|ta[r] [fram|reda på]|dra|svara på|(någon|ingen) aning om|(vet|minns|kommer) inte [ihåg]|glömt',
+    '[en] [snabb|liten|annan] (fråga|grej|sak) [till]|(till|med) läxan',
+    '(svar[et]|resultat[et]|lösning[en]|värde[t]|summan) (på|av|till|för)',
+    '[den här|denna|det här|följande] (uträkning[en]|beräkning[en]|ekvation[en]|uppgift[en]|mattetal[et]|talet|problem[et])|följande',
+    '[en|ett|min] (pris[et]|nota[n]|räkning[en]|faktura[n]|hyra[n]|lön[en]|budget[en]|jacka[n]|tröja[n]|klänning[en]|byxor[na]|skor[na]|väska[n]|cykel[n]|middag[en]) [är|ligger|blev] [på|för|som]|något som',
+  ];
+}
+
+function createClosings(): Forms {
+  return [...createNeutralWords(), 'att betala'];
+}
+
 export function createSwedishTable(): WordTable {
   const bracket = 'parentes[en]';
-  const answer = '(svar[et]|resultat[et]|lösning[en]|värde[t]|summan)';
   return {
     decimalSeparator: 'comma',
     groupsWithSpaces: true,
@@ -282,29 +369,21 @@ export function createSwedishTable(): WordTable {
     openParentheses: `([vänster|start|öppna|öppen|börja|inom] ${bracket})|${bracket} (start|börjar|öppnas)`,
     closeParentheses: `((höger|slut [på]|stäng|stängd|avsluta) ${bracket})|${bracket} (slut|stängs|stängd)`,
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands()),
     connectors:
-      'och|sedan|sen|därefter|nu|så|det|detta|allt[ihop]|det hela|resultatet|svaret|till (sist|slut)',
+      'och|om (jag|du|man|vi)|(och|sedan|sen) (jag|du|man|vi)|sedan|sen|därefter|nu|så|det|detta|allt[ihop]|det hela|resultatet|svaret|till (sist|slut)',
     listJoiners: 'och',
     articles: 'talet|siffran',
-    currencies: { kr: 'kron(a|or)|kr|spänn', '€': 'euro', $: 'dollar' },
-    leadIns: [
-      'hej|hallå|tja|tjena|hörru|ok[ej|ay]|alltså|så|jo|öh|eh|och|men|nu|då|ursäkta|miniräknare[n]|sayquals',
-      'snälla|tack|vänligen|(är du|var|vara) snäll och|gärna|snabbt|bara|lite|kanske|exakt|ungefär|egentligen|[en] [snabb] fråga',
-      'vad|va|hur (mycket|många|stor[t])|hur|vilke(t|n) [tal]',
-      'är|e|var|blir|bli|vara|gör|ger|får|fås|återstår|har|kvar|det [här]|detta|lika med',
-      'om|när|ifall|jag|du|man|vi|mig|oss|(åt|för) mig',
-      'kan|kunna|skulle|vill|vilja|ville|behöver|måste|ska|vet|veta|undrar|få|låt oss|försöker|går det att|att',
-      'säg[a]|berätta|tala om|ge|visa|ange|hjälp[a] [mig] [med|att]',
-      'räkna[r] [ut|på|fram]|beräkna[r]|kalkylera|lös[a]|hitta|bestäm[ma]|kolla|kontrollera|ta[r] [fram|reda på]|dra|lista ut',
-      `${answer} [på|av|till|för]|svara på`,
-      '[den här|denna|det här|följande] (uträkning[en]|beräkning[en]|ekvation[en]|uppgift[en]|mattetal[et]|talet|problem[et])|följande',
-    ],
-    closings: [
-      'tack [så mycket|på förhand]|snälla|är du snäll|(åt|för|till) mig|exakt|ungefär|egentligen|totalt|sammanlagt|då|nu|igen|snabbt',
-      'är|blir|bli|vara|gör|ger|lika [med]|det|vad|hur (mycket|många)|får (jag|man|du|vi)|[har (jag|man)] kvar|återstår|vet du',
-      answer,
-    ],
+    currencies: {
+      kr: 'kron(a|or)|kr|spänn|sek|pix|bagis|riksdaler',
+      '€': 'euro',
+      $: 'dollar',
+      '£': 'pund',
+    },
+    fillers: 'öh[m]|eh[m]|äh|hm[m]|mm|typ|liksom|alltså|asså|snälla|(åt|för) mig|är du snäll',
+    remainderWords: 'kvar|återstår|(blir [det] över)',
+    leadIns: createLeadIns(),
+    closings: createClosings(),
     examples: [
       { category: 'basic', transcript: '12 gånger 7', expression: '12×7' },
       { category: 'basic', transcript: 'dra 18 från 250', expression: '250−18' },
