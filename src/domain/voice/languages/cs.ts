@@ -1,6 +1,10 @@
 import { appendEndings, createUnitFractions, groupForms, mergeForms } from '../lexicon/forms';
 import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
+const DISCOUNT = '(slev(a|u|y|ě|ou|ička|ičku)|zlevnění|rabat[em|u]|akc(e|i))';
+const SURCHARGE =
+  '(dph|da(ň|ně|ní)|přirážk(a|u|y|ou)|marž(e|í)|spropitn(é|ého|ým)|dýšk(o|a|em)|úrok[u|em]|zdražení|navýšení|zvýšení|proviz(e|í)|příplat(ek|kem|ku))';
+
 /** Cardinals that decline like deset, deseti. They are also ordinal and denominator stems. */
 function createTeensAndTens(): FormsByValue {
   return {
@@ -59,7 +63,8 @@ function createCardinals(): FormsByValue {
       8: 'osm|osum',
       9: 'devět',
       10: 'deset[i]|desíti',
-      20: 'dvacíti',
+      20: 'dvacíti|dvack(a|u|y)',
+      500: 'pětistovk(a|u|y)|pětikil(o|a)',
       100: '[jedno] sto|st(a|u|em)|stovk(a|u|ou)',
       200: 'dvě st(ě|a)|dvou (set|stech)|dvěma (sty|stům)',
       300: 'tři sta|tří set|třem stům|třemi sty|třech (set|stech)',
@@ -112,8 +117,8 @@ function createNumbers(): NumberTable {
       appendEndings({ 1e9: 'miliard', 1e15: 'biliard' }, '[a|y|u|ě|ou|ám|ami|ách]'),
       {
         100: 'set|stovky|stovek',
-        1000: 'tisíc[e|i|em|ů|ům|ích]|tisícovk(a|y|u)|tis',
-        1e6: 'mil',
+        1000: 'tisíc[e|i|em|ů|ům|ích]|tisícovk(a|y|u)|tisícovek|tis|tác[e|y|ů]',
+        1e6: 'mil|mega',
         1e9: 'mld',
       },
     ),
@@ -132,6 +137,7 @@ function createNumbers(): NumberTable {
     }),
     fractions: mergeForms(unitFractions, { '1/2': 'půl|půlk(a|u|y)', '1/4': 'čtvrt' }),
     mixedNumberJoiners: `a|${whole} [a]`,
+    currencySubunits: 'halé(ř|ře|řů)|halířů|cent[y|ů]',
   };
 }
 
@@ -139,8 +145,6 @@ function createTerms(): PatternsByFormula {
   const raised = '[umocněn(o|é|á|ý)|umocni[t|te]] na';
   const root = 'odmocnin(a|u|y|ou)';
   const from = '[z|ze]';
-  const discount = 'slev(a|u|y|ě|ou)';
-  const surcharge = '(dph|da(ň|ně|ní)|přirážk(a|u|ou)|marž(e|í)|spropitn(é|ého|ým))';
   return {
     'a^2': ['{a} na kvadrát', `(čtverec|kvadrát) ${from} {a}`],
     'a^b': [
@@ -155,26 +159,28 @@ function createTerms(): PatternsByFormula {
     '√a': [`[druh(á|ou|é)] ${root} ${from} {a}`, '{a} pod odmocninou'],
     '3√a': `kubick(á|ou) ${root} ${from} {a}`,
     'b√a': [`{b:ordinal} ${root} ${from} {a}`],
-    'a%': '{a} procent[o|a|u|em|y|ech]',
+    'a%': '{a} procent[o|a|u|em|y|ech|ní]',
     'a×b': [
       `{a:percent} ${from} {b}`,
       '{a:fraction} (z|ze|čísla) {b}',
-      `{a:percent} ${surcharge} (z|ze) {b}`,
+      `{a:percent} ${SURCHARGE} (z|ze) {b}`,
       '{b:number} -krát (víc[e] než|tolik co) {a}',
       `{b:number} -násob(ek|ku) ${from} {a}`,
+      '(dph|daň|spropitné|dýško|úrok|provize) {a:percent} (z|ze) {b}',
+      '{a:number} (kus(y|ů)|lístk(y|ů)|balení|lahv(e|í)|piv[a]|porc(e|í)|rohlík(y|ů)|lid(i|í)) po {b:number}',
     ],
     'a+b': [
       'o {b:amount} víc[e] než {a}',
-      `{a} (s|se|plus) ${surcharge} {b:percent}`,
-      `{a} (s|se|plus) {b:percent} (${surcharge}|navíc)`,
+      `{a} (s|se|plus|po) ${SURCHARGE} [o] {b:percent}`,
+      `{a} (s|se|plus|po) {b:percent} (${SURCHARGE}|navíc)`,
     ],
     'a−b': [
       'rozdíl[u] {a:expression} a {b}',
       'o {b:amount} (méně|míň) než {a}',
-      `{a} (se|po|minus) ${discount} {b:percent}`,
-      `{a} (s|se|po|minus) {b:percent} ${discount}`,
-      `${discount} {b:percent} (z|ze|na) {a}`,
-      `{b:percent} ${discount} (z|ze|na) {a}`,
+      `{a} (se|po|minus|ve|při) ${DISCOUNT} [o] {b:percent}`,
+      `{a} (s|se|po|minus) {b:percent} ${DISCOUNT}`,
+      `${DISCOUNT} {b:percent} (z|ze|na) {a}`,
+      `{b:percent} ${DISCOUNT} (z|ze|na) {a}`,
     ],
     '|a−b|': 'rozdíl[u] mezi {a:expression} a {b}',
     'a÷b': [
@@ -182,7 +188,7 @@ function createTerms(): PatternsByFormula {
       `{b:ordinal} (část|díl) ${from} {a}`,
       '{b:number} -krát (méně|míň) než {a}',
     ],
-    a: ['(součet|součtu|suma|sumu) [z] {a:sum}', 'součin[u] {a:product}'],
+    a: ['v závorce {a:sum}', '(součet|součtu|suma|sumu) [z] {a:sum}', 'součin[u] {a:product}'],
     '(a+b)÷2': `[aritmetický] průměr ${from} {a} a {b}`,
     'a÷2': ['(polovin|půlk)(a|u|y) {a:number}', '{a} napůl'],
     'a÷3': 'třetin(a|u|y) {a:number}',
@@ -193,6 +199,8 @@ function createTerms(): PatternsByFormula {
     'a×3': `trojnásob(ek|ku) ${from} {a}`,
     'a×12': '{a:number} (tucty|tuctů|tuctu)',
     '12': 'tucet',
+    '6': 'půl tuctu',
+    '60': 'kopa',
     '1÷a': `převrácená hodnota ${from} {a}`,
   };
 }
@@ -200,11 +208,11 @@ function createTerms(): PatternsByFormula {
 /** The infinitive, imperative and future tense of each operation's verbs. */
 function createVerbs(): Record<'add' | 'subtract' | 'multiply' | 'divide', string> {
   return {
-    add: '(přič(íst|ti|těte|tu|te|teš|teme)|připoč(ítej|ítat|ti|íst)|přid(at|ej|ejte|ám|áme))',
+    add: '(přič(íst|ti|těte|tu|te|teš|teme|ítej)|připoč(ítej|ítat|ítám|ti|tu|íst)|přid(at|ej|ejte|ám|áš|áme|al[a|i])|při(hoď|hodit|hodím|raz|razit|razím))',
     subtract:
-      '(odeč(íst|ti|těte|tu|te|teš|teme)|odečítej|odpočít(ej|at)|od(eber|ebrat)|uber[te]|ubrat)',
-    multiply: '([vy|z|roz]násob[it|te|í|ím|íš|íme])',
-    divide: '([vy|po|roz]děl[it|te|í|ím|íš|íme])',
+      '(odeč(íst|ti|těte|tu|te|teš|teme)|odečítej|odpočít(ej|at|ám)|od(eber|eberu|ebrat)|uber[te|u|eme]|ubrat|strh(ni|nout|nu)|sund(ej|at|ám))',
+    multiply: '([vy|z|roz|pro]násob[it|te|í|ím|íš|íme|il|ila])',
+    divide: '([vy|po|roz]děl[it|te|í|ím|íš|íme|il|ila]|rozpočít(ej|at|áme))',
   };
 }
 
@@ -247,7 +255,7 @@ function createCommands(): PatternsByFormula {
   const increase = '((zvyš|navyš)[te]|(zvýš|navýš|zvětš)(it|i|ete|eno|ené|ený|ím))';
   const decrease = '(sniž[te]|(sníž|zmenš|poníž)(it|i|ete|eno|ené|ený|ím)|zlevni[t])';
   const raise = 'umocn(i|it|ěte|ím)';
-  const parts = '([stejn(é|ých)] (díly|dílů|části)|lidi|osob[y])';
+  const parts = '([stejn(é|ých)] (díly|dílů|části|splátky|splátek)|lidi|osob[y])';
   return {
     'a+b': [
       `${add} {b} (k|ke|ku) {a}`,
@@ -260,6 +268,8 @@ function createCommands(): PatternsByFormula {
       `${combine} {a} (s|se) {b}`,
       '{a} a {b} (dohromady|celkem)',
       '{a:number} a {b:number}',
+      '{a} a (ještě|k tomu [ještě]) {b:number}',
+      `${increase} o {b:percent} {a}`,
       `${increase} {a} o {b:amount}`,
       `${increase} [${RESULT}] o {b:amount}`,
     ],
@@ -274,6 +284,10 @@ function createCommands(): PatternsByFormula {
       `${decrease} {a} o {b:amount}`,
       `${decrease} [${RESULT}] o {b:amount}`,
       'o kolik je {a} (víc[e]|větší) než {b}',
+      'o kolik je (víc[e]|větší) {a} než {b}',
+      '(chybí|schází) [od|z|ze] {b} do {a}',
+      `${add} (k|ke) {b} (abych (dostal[a]|měl[a])|aby (to bylo|vyšlo)) {a}`,
+      `${decrease} o {b:percent} {a}`,
       'o kolik je {b} (méně|míň|menší) než {a}',
     ],
     'a×b': [
@@ -282,6 +296,7 @@ function createCommands(): PatternsByFormula {
       `{a:number} ${multiply} {b:number}`,
       `${multiply} ${RESULT} [krát] {b}`,
       `${multiply} (číslem|krát) {b}`,
+      '(z|ze) {a} {b:percent}',
       `${increase} {a:number} {b:number} -krát`,
       `{b:percent} ${fromResult}`,
       `{b:fraction} ${fromResult}`,
@@ -295,8 +310,11 @@ function createCommands(): PatternsByFormula {
       `${divide} číslem {b}`,
       `${divide} [${RESULT}] (na|mezi) {b} [${parts}]`,
       `${decrease} {a:number} {b:number} -krát`,
-      'kolikrát se {b} vejde do {a}',
-      'kolikrát se vejde {b} do {a}',
+      'kolikrát se {b} (vejde|vleze) do {a}',
+      'kolikrát se (vejde|vleze) {b} do {a}',
+      'kolikrát se do {a} (vejde|vleze) {b}',
+      'kolikrát se (vejde|vleze) do {a} {b}',
+      'kolikrát je {b} [obsažen(o|a)] (v|ve) {a}',
       'kolikrát je {a} (víc[e]|větší) než {b}',
     ],
     a: [
@@ -316,6 +334,8 @@ function createCommands(): PatternsByFormula {
       `${decrease} [${RESULT}] (o|na) polovinu`,
       'rozpul {a}',
     ],
+    'a×(1+b)': `${increase} {a} o {b:fraction}`,
+    'a×(1−b)': `${decrease} {a} o {b:fraction}`,
     'a×1.5': [`${increase} {a} o polovinu`, `${increase} [${RESULT}] o polovinu`],
     'a×2': ['zdvojnásob[it|te] {a}', `zdvojnásob[it|te] [${RESULT}]`],
     'a×3': ['ztrojnásob[it|te] {a}', `ztrojnásob[it|te] [${RESULT}]`],
@@ -328,12 +348,103 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Prices, shared bills and short narratives: "mám 500 a utratím 120". */
+function createMoneyCommands(): PatternsByFormula {
+  const { add, subtract, divide } = createVerbs();
+  const then = '[a|ale|[a] (když|pokud)|[a] pak]';
+  const question = '[[tak] kolik [to] [je|bude|dělá|vyjde|stojí]]';
+  const ofThem = '[z (toho|nich)|ještě]';
+  const spend =
+    '((utrat|[za]plat|půjč|ztrat)(ím|íme|il[a|i])|(vy|pro)d(ám|áme|al[a|i])|koup(ím|il[a]) [něco] za)';
+  const receive = '(dost(anu|al[a])|vyděl(ám|al[a])|přišlo|přibude|přibylo)';
+  const rise =
+    '([z|po]draž(í|il[a|o|i])|(vzrost|stoup)(e|ne|l[a|o])|(půjde|šlo) nahoru|zvedn(e|ou)|zvedli)';
+  const fall = '(zlevn(í|il[a|o|i]|ěn(o|é|á|ý))|kles(ne|l[a|o]))';
+  const apply = '[dej|dají|dám|dostanu|udělej|uplatni|je|mám]';
+  const people = '(lid(i|í|mi)|osob[y]|kamarád(y|ů)|dět(i|í)|splát(ky|ek))';
+  const perPerson =
+    '[tak] kolik [to] [je|dělá|vyjde|vychází|platí|zaplatí] (každý|na (osobu|hlavu|každého|jednoho))';
+  const purchase =
+    '([za]platím|(účet|nákup) [je|dělá|za|stojí]|[to] stojí|utratím|za|při nákupu za)';
+  return {
+    // A bill and a payment leave either change or a debt.
+    '|a−b|': `(účet|útrata|nákup|cena|stojí|stál[o|a]) [je|dělá|za] {a} ${then} (${spend}|d(ám|al[a])) {b}`,
+    // Two payments may be a total, or a price and the money handed over.
+    '?': `${spend} {a} ${then} [ještě] ${spend} {b}`,
+    'a−b': [
+      `{a} ${then} ${ofThem} ${spend} ${ofThem} {b}`,
+      `(z|ze|od) {a} ${then} (${spend}|${subtract}) {b}`,
+      `${spend} {b} (z|ze) {a}`,
+      `[z|ze] {a} ${question} po odečtení {b}`,
+      `{a} ${then} [to] ${fall} o {b:amount}`,
+      `${fall} [z|ze] {a} o {b:amount}`,
+      `{a} ${question} ${then} ${apply} [se|po] ${DISCOUNT} [o] {b:percent}`,
+      `{a} ${question} ${then} ${apply} [s|se|po] {b:percent} (${DISCOUNT}|dolů)`,
+      `(z|ze) {a} (po|se|${subtract}) ${DISCOUNT} {b:percent}`,
+      `(z|ze|od) {a} (po|${subtract}) {b:percent} ${DISCOUNT}`,
+      `(${subtract}|${apply}) ${DISCOUNT} {b:percent} (od|z|ze|na) {a}`,
+      `(${subtract}|${apply}) {b:percent} ${DISCOUNT} (od|z|ze|na) {a}`,
+      `${subtract} {b:percent} (da(ň|ně)|provizi) (od|z|ze) {a}`,
+      `{a} (minus|${subtract}) {b:percent} (da(ň|ně)|proviz(e|i))`,
+      `(vrátí|[dostanu] (zpátky|nazpět|nazpátek)) (z|ze|na) {a} ${then} ${purchase} {b}`,
+    ],
+    'a+b': [
+      `{a} ${then} [ještě] ${receive} [ještě] {b}`,
+      `{a} ${then} [to] ${rise} o {b:amount}`,
+      `${rise} [z|ze] {a} o {b:amount}`,
+      `{a} po přičtení {b} [${SURCHARGE}]`,
+      `{a} [bez (dph|daně)] ${question} (a|s|se|po|plus|a k tomu|${add}) ${SURCHARGE} [o] {b:percent}`,
+      `{a} [bez (dph|daně)] ${question} (a|s|se|po|plus|a k tomu|${add}) {b:percent} ${SURCHARGE}`,
+      `{a} ${SURCHARGE} {b:percent} kolik [to] [je|dělá|bude] (celkem|dohromady|zaplatím)`,
+      '{a} (marže|přirážka|zdražení) {b:percent}',
+      `${add} ${SURCHARGE} {b:percent} (k|ke|na) {a}`,
+      `${add} {b:percent} [${SURCHARGE}] (k|ke|na) {a}`,
+      `(k|ke|na) {a} ${add} ${SURCHARGE} {b:percent}`,
+      `(k|ke|na) {a} ${add} {b:percent} [${SURCHARGE}]`,
+    ],
+    // The discount itself, rather than the price after it.
+    'b×a': `(kolik (činí|dělá)|jaká je|výše|hodnota) ${DISCOUNT} {b:percent} (z|ze) {a}`,
+    'a÷b': [
+      `{a} [${divide}|[roz]dělen(o|é)] [rovným dílem] (na|mezi|pro) {b:number} ${people}`,
+      `{a} děleno {b:number} ${people}`,
+      `{a} ${then} (jsme|[je|bylo] nás) {b:number} ${perPerson}`,
+    ],
+  };
+}
+
+/** Words that can stand on either side of the calculation. */
+function createConversationWords(): string[] {
+  return [
+    // Greetings, interjections and discourse particles.
+    'ahoj[ky]|čau[ky|es]|čus|[na]zdar|dobrý (den|večer)|dobré ráno|hej|hele[ď|ďte|ďse|mese]|haló|jo|jé|jéje|ach|aha|ano|ty (jo|brďo|vole)|tyjo|vole',
+    'ok|okej|dobře|dobr(ý|á)|fajn|jasně|tak[že|hle]|a|ale|teď[ka|ko]|nyní|tedy|pak|mimochodem|právě|přece|zkrátka|ještě|tady|tu',
+    'sakra|kruci|ježiš[marja]|proboha|bože|počk(ej|ejte|at)|moment[ík]|chvil(ku|ičku)|vydrž|stop',
+    'poslouchej[te]|poslyš[te]|koukej|koukni|mrkni|podívej[te]|víš co|schválně|ze zvědavosti|pro (jistotu|kontrolu|zajímavost)',
+    // Terms of address and politeness.
+    'kalkulačko|sayquals|siri|google|kámo|kamaráde|brácho|chlape|člověče|šéfe|kolego|lidi|zlato|zlatíčko|miláčku|broučku|mami|tati|babi|dědo|synku|chlapče|chlapečku|hochu|synáčku|holk(a|o)|holčičko|děvče|děvenko|dceruško|dítě|mlad(ej|ý|á)|mladíku|slečno|beruško|sluníčko|drah(ý|á|oušku)|mil(ý|á)|moje|můj|příteli|kámoši|mistře|borče|pane|paní',
+    'prosil[a]|poprosím|promiň[te]|pardon|(buď|buďte|byl[a] (bys|byste)) tak (hodn|laskav)[ý|á]|laskavě|(jestli|pokud) (můžeš|můžete|to jde)',
+    '[předem] (děkuj(u|i)|díky|dík) [moc|ti|vám]',
+    // Manner.
+    '[na]rychl(e|o)|v rychlosti|honem|hned|jen[om]|přesně|přibližně|asi|zhruba|cca|z hlavy|znov(u|a)|zas[e]|ještě jednou',
+    'celkem|celkově|dohromady|dokupy|v součtu|ve (výsledku|finále)|nakonec|všechno|všeho všudy',
+    // Questions.
+    'kolik[a|pak]|(na|za|po) kolik|co[pak]|kolk(o|a)|čemu|jak[ý|á|é|ej|ou]|je|jsou|bude|budou|byl[o|a]|to|tohle|děl(á|ají|alo)|dá|dají|dává|činí|hodí',
+    'vyjde|vychází|vyšlo|rovná|rovno|se|dostan(u|eš|eme)|stojí|stát|stál[o|a]|[za]plat(ím|íme|í|it)',
+    'k (zaplacení|úhradě)|na (osobu|hlavu|každého)|každ(ý|ej|ému)|peněz|korun|pro m(ě|ne)|mě|ty|vy|m(ám|áme)|podle tebe|myslíš',
+    // Requests.
+    '[ne](můžeš|můžete|můžu|mohl[a]|víš|víte|vím|umím|pamatuju)|umíš|dokážeš|zvládneš|šlo|zapomněl[a]|chci|chceme|chtěl[a]|rád[a]',
+    'potřebuj(u|i|eme)|potřeboval[a]|musím|zkus[te|íme]|zajím(á|alo)|[ze]ptat|[ze]ptám|pojď[me]',
+    'řekn(i|ěte|eš|ete)|řekl[a]|říct|říci|po(věz|vězte|víš|vídej)|ukaž[te]|ukázat|dej[te]|dát|pora(ď|ďte|díš|dit)|vědět|věděl[a]|znát|připomeň|napiš',
+    '[s|vy|pře]počít(ej|ejte|ejme|at|áš|áte|áme|al|ala)|(s|vy)poč(ti|íst|těte|teš)|[vy]řeš[it|te]|najdi|najít|zjisti[t]|urči[t]|udělej|proveď|vezmi|hoď',
+    '[z|pře]kontrol(uj|ujte|ovat)|ověř[it|te]|pomo(z|zte|ct|ci)|pomůže(š|te)|výsledek|odpověď|hodnot(a|u)|řešení|[rychl(á|ý)] (otázk(a|u)|dotaz)|[nová|konečná|výsledná] cena',
+  ];
+}
+
 export function createCzechTable(): WordTable {
   const { add, subtract } = createVerbs();
   const bracket = 'závork(a|u|y)';
   const open = '(otevř(i|ít|ete|ená|ení)|otevírací|levá|začátek)';
   const close = '([u]zavř(i|ít|ete|ená|ení)|[u]zavírací|pravá|konec|ukonči[t])';
-  const equals = '(je|jsou|bude|to|dělá|dá|dává|činí|vyjde|vychází|rovná [se]|se rovná|rovno)';
   return {
     decimalSeparator: 'comma',
     groupsWithSpaces: true,
@@ -347,32 +458,29 @@ export function createCzechTable(): WordTable {
     openParentheses: `[${open}] ${bracket}|${bracket} ${open}`,
     closeParentheses: `[${close}] ${bracket}|${bracket} ${close}`,
     terms: createTerms(),
-    commands: mergeForms(createCommands(), createInstrumentalCommands()),
+    commands: mergeForms(createCommands(), createInstrumentalCommands(), createMoneyCommands()),
     connectors:
-      'a|pak|potom|poté|následně|teď|nyní|ještě|nakonec|to|celé|všechno|[ten] výsledek|rovná se',
+      'a|když|pak|potom|poté|následně|teď|nyní|ještě|nakonec|to|celé|všechno|[ten] výsledek|rovná se',
     listJoiners: 'a',
-    articles: 'čísl(o|a|u|em|y)|čísel',
+    articles: 'čísl(o|a|u|em|y)|čísel|částk(a|u|y)|částce|cen(a|u|y|ě)|účtu|těch',
     currencies: {
-      Kč: 'korun[a|y|u]|kč|kaček',
-      $: 'dolar[y|ů]',
-      '€': 'eur[o|a]',
+      Kč: 'korun[a|y|u|ách|ami|ám] [českých]|kč|kačk(a|y|u)|kaček|káčé',
+      $: 'dolar[y|ů|u|ech]|babek',
+      '€': 'eur[o|a|ech]|éček|éčka',
+      '£': 'libr(a|y|u)|liber',
+      zł: 'zlot(ý|é|ých)',
     },
+    fillers:
+      'e[h]m|ee[e]|eh|hm[m]|mmm|no[o]|teda|jako[by]|prostě|vlastně|vůbec|už|že|prosím [tě|vás|pěkně]|prosimtě|mi|mně|nám|si|já|jsem|by[ch|s|ste|chom]',
     leadIns: [
-      'ahoj|čau|dobrý den|hej|hele|haló|ok|okej|dobře|tak|takže|no|a|teď|kalkulačko|sayquals',
-      'prosím [tě|vás]|promiň[te]|rychle|jen|přesně|vlastně|přibližně|asi|zhruba|schválně|celkem|dohromady',
-      `kolik|kolika|co|čemu|jak[ý|á|é]|${equals}|se|zbyde|zbude|zbývá`,
-      'mi|mně|nám|pro mě|já|když|pokud|jestli|dostan(u|eš|eme)|by[ch|s|ste]',
-      '[ne](můžeš|můžete|mohl[a]|víš|víte)|umíš|dokážeš|chci|chtěl[a]|rád[a]|potřebuj(u|i)|potřeboval[a]|zkus[te]|zajímá mě|zajímalo by mě',
-      'řekn(i|ěte|eš)|říct|říci|pověz[te]|ukaž[te]|ukázat|dej[te]|dát|poraď[te]|vědět|znát',
-      '[s|vy|pře]počít(ej|ejte|at|áš)|(s|vy)poč(ti|íst|těte)|[vy]řeš[it|te]|najdi|najít|zjisti[t]|urči[t]|udělej|proveď|vezmi',
-      'pomoz[te] [s]|pomoc(t|i) [s]|pomůžeš|výsled(ek|kem) [z|ze|pro]|odpověď [na]|hodnot(a|u)|řešení|otázka',
-      '[tento|tenhle|následující] (příklad[u]|výraz[u]|výpoč(et|tu)|rovnic(e|i))',
+      ...createConversationWords(),
+      'vteřin(u|ku)|sekund(u|ičku)|minutku|když|kdyby[ch]|pokud|jestli[že]|řekněme|dejme tomu|třeba|například|měl[a|i]|jsme',
+      '(pomo(z|zte|ct|ci)|pomůžeš) s|výsled(ek|kem) [z|ze|pro]|odpověď na',
+      '[tento|tenhle|tímhle|tímto|takový|následující] (příklad[u|em]|výraz[u|em]|výpoč(et|tu|tem)|rovnic(e|i)|úkol[em]|úloh(a|u|ou)|matik(a|ou))',
+      '(účet|útrata|nákup|zboží|bunda|boty|tričko|lístek|oběd|večeře) [za]|plat|výplat(a|u)|důchod|nájem|rozpočet|na účt(u|ě)|v peněžence',
     ],
-    closings: [
-      'prosím [tě|vás]|děkuj(u|i)|díky|dík|pro mě|mi|rychle|přesně|celkem|dohromady',
-      `kolik|kolika|co|čemu|${equals}|se|zbyde|zbude|dostan(u|eš|eme)`,
-      '[a] [jaký (je|bude)] výsledek|(s|vy)počítej',
-    ],
+    closings: createConversationWords(),
+    remainderWords: 'zby(de|lo)|zbude|zbývá|zůst(ane|ává|alo)',
     examples: [
       { category: 'basic', transcript: '12 krát 7', expression: '12×7' },
       { category: 'basic', transcript: 'odečti 18 od 250', expression: '250−18' },

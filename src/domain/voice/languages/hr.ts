@@ -1,6 +1,11 @@
 import { appendEndings, createUnitFractions, mergeForms } from '../lexicon/forms';
 import type { FormsByValue, NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
+const DISCOUNT = '(popust[a|om|u]|sniženj(e|a|em|u)|rabat[a|om]|akcij(a|e|i))';
+const SURCHARGE =
+  '(pdv [a|om]|porez[a|om]|napojnic(a|e|u|om)|bakšiš[a|em]|manč(a|e|u)|marž(a|e|u|om)|kamat(a|e|u|om)|povišic(a|e|u|om)|(poskupljenj|povećanj)(e|a|em)|provizij(a|e|u|om))';
+const EURO = '(eur[o|a|e|u|om|ima]|evr(o|a)|eurića)';
+
 /** Cardinals that are also the stems of their ordinals and denominators: pet, peti, petina. */
 function createRegularStems(): FormsByValue {
   const teenStems = {
@@ -33,7 +38,11 @@ function createRegularStems(): FormsByValue {
 
 function createNumbers(): NumberTable {
   const stems = { ...createRegularStems(), 4: 'četvrt', 7: 'sedm', 8: 'osm' };
-  const denominators = mergeForms(appendEndings(stems, 'in(a|e|u|om)'), {
+  // Omits 30, 70 and 80: "tridesetine" (thirtieths) matches "tri desetine" (3/10).
+  const denominatorStems = Object.fromEntries(
+    Object.entries(stems).filter(([value]) => !['30', '70', '80'].includes(value)),
+  );
+  const denominators = mergeForms(appendEndings(denominatorStems, 'in(a|e|u|om)'), {
     2: 'polovi(n|c)(a|e|u|om)',
     3: 'trećin(a|e|u|om)',
     10: 'desetink(a|e|u|i)',
@@ -75,7 +84,7 @@ function createNumbers(): NumberTable {
         { 100: 'stotin', 1000: 'tisuć|hiljad', 1e9: 'milijard', 1e15: 'bilijard' },
         'a|e|u|i|om|ama',
       ),
-      { 1e6: 'mil', 1e9: 'mlrd' },
+      { 1000: 'soma|iljad(a|e|u)', 1e6: 'mil|miljun[a]', 1e9: 'mlrd' },
     ),
     tensJoiners: 'i',
     scaleJoiners: 'i',
@@ -89,6 +98,7 @@ function createNumbers(): NumberTable {
     denominators: mergeForms(denominators, { 4: 'četvrt[i]' }),
     fractions: mergeForms(unitFractions, { '1/2': 'pol[a]', '1/4': 'četvrt' }),
     mixedNumberJoiners: `i|${whole} [i]`,
+    currencySubunits: 'cent[a|i|e]|lip(a|e|u)|fening[a]',
     offsetsAfter: { '1/2': 'i po' },
   };
 }
@@ -97,8 +107,6 @@ function createTerms(): PatternsByFormula {
   const raised = '[[po]dignut[o|a]|potenciran[o]] na';
   const root = 'kor(ije|je|e)n[a|u|om]';
   const from = '[iz|od]';
-  const discount = '(popust[a|om|u]|sniženj(e|a|em|u)|rabat[a|om])';
-  const surcharge = '(pdv [a|om]|porez[a|om]|napojnic(a|e|om)|marž(a|e|om))';
   return {
     'a^2': [`{a} ${raised} kvadrat`, '{a} (kvadrat|kvadrirano)', 'kvadrat[a] [od] {a}'],
     'a^3': [`{a} ${raised} kub`, '{a} kubirano', 'kub[a] [od] {a}'],
@@ -116,21 +124,23 @@ function createTerms(): PatternsByFormula {
     'a×b': [
       '{a:percent} [od] {b}',
       '{a:fraction} (od|broja) {b}',
-      `{a:percent} ${surcharge} (od|na) {b}`,
+      `{a:percent} ${SURCHARGE} (od|na) {b}`,
       '{b:number} (puta|-put) više (od|nego) {a}',
+      '(pdv|porez|napojnica|kamata|provizija) [od] {a:percent} (od|na) {b}',
+      '{a:number} (komad[a]|kar(te|ata)|paketa|boc(e|a)|piv(e|a)|kav(e|a)|porcij(e|a)|osob(e|a)|ljudi) po {b:number}',
     ],
     'a+b': [
       '[za] {b:amount} više (od|nego) {a}',
-      `{a} (s|sa|uz|plus) ${surcharge} [od] {b:percent}`,
-      `{a} (s|sa|uz|plus) {b:percent} ${surcharge}`,
+      `{a} (s|sa|uz|plus|nakon) ${SURCHARGE} [od|za] {b:percent}`,
+      `{a} (s|sa|uz|plus) {b:percent} ${SURCHARGE}`,
     ],
     'a−b': [
       'razlik(a|u|e) [od] {a:expression} i {b}',
       '[za] {b:amount} manje (od|nego) {a}',
-      `{a} (s|sa|uz|nakon|minus) ${discount} [od] {b:percent}`,
-      `{a} (s|sa|uz|nakon|minus) {b:percent} ${discount}`,
-      `${discount} [od] {b:percent} (na|od) {a}`,
-      `{b:percent} ${discount} (na|od) {a}`,
+      `{a} (s|sa|uz|nakon|poslije|na|minus) ${DISCOUNT} [od|za] {b:percent}`,
+      `{a} (s|sa|uz|nakon|minus) {b:percent} ${DISCOUNT}`,
+      `${DISCOUNT} [od] {b:percent} (na|od) {a}`,
+      `{b:percent} ${DISCOUNT} (na|od) {a}`,
     ],
     '|a−b|': 'razlik(a|u|e) između {a:expression} i {b}',
     'a÷b': [
@@ -139,6 +149,7 @@ function createTerms(): PatternsByFormula {
       '{b:number} (puta|-put) manje (od|nego) {a}',
     ],
     a: [
+      'u zagradi {a:sum}',
       '(zbroj[a]|zbir|sum(a|u)) [od] {a:sum}',
       '(umnožak|umnoška|produkt|proizvod) [od] {a:product}',
     ],
@@ -151,6 +162,9 @@ function createTerms(): PatternsByFormula {
     'a×4': '(četverostruk(o|i|a|u)|četverokratnik) [više|vrijednost|iznos] [od|nego] {a}',
     'a×12': '{a:number} tuceta',
     '12': 'tucet',
+    '6': 'pol[a] tuceta',
+    // A comparison of two values, rather than an addition.
+    '?': '{a:fraction} (više|manje) (od|nego) {b}',
     '1÷a': 'recipročna vrijednost [od] {a}',
   };
 }
@@ -158,10 +172,11 @@ function createTerms(): PatternsByFormula {
 /** The infinitive, imperative and present tense of each operation's verbs. */
 function createVerbs(): Record<'add' | 'subtract' | 'multiply' | 'divide', string> {
   return {
-    add: '([na|pri]doda[j|jte|jmo|ti|t|m|š|mo]|pribroj(i|ite|iti|im))',
-    subtract: '(oduz(mi|mite|mimo|eti|et|me|mem|meš|memo)|odbi(j|jte|ti)|makni|skini)',
-    multiply: '([po|iz]množi[te|mo|ti|t|m|š]|pomnože)',
-    divide: '([po|raz]d(ije|je|e)li[te|mo|ti|t|m|š])',
+    add: '([na|pri]doda[j|jte|jmo|ti|t|m|š|mo|o|la]|pribroj(i|ite|iti|im|imo)|nabi(j|jem|ti))',
+    subtract:
+      '(oduz(mi|mite|mimo|eti|et|me|mem|meš|memo|eo|ela)|odbi(j|jte|ti|jem|jemo|ju)|(mak|ski)n(i|ite|em|emo|u|uti))',
+    multiply: '([po|iz]množi[te|mo|ti|t|m|š|o|la]|pomnože)',
+    divide: '([po|raz]d(ije|je|e|i)li[te|mo|ti|t|m|š|o|la])',
   };
 }
 
@@ -175,7 +190,8 @@ function createCommands(): PatternsByFormula {
   const decrease = '((s|u)manj(i|ite|iti|im|eno|en)|snizi[te|ti]|sniženo)';
   const raise = '([po]digni[te]|[po]dići|potenciraj[te])';
   const extract = '(izvadi[te|ti]|izvuci)';
-  const parts = '([jednak(a|ih)] dijel(a|ova)|osob(e|a)|ljudi)';
+  const parts = '([jednak(a|e|ih)] (dijel(a|ova)|rat(e|a))|osob(e|a)|ljudi)';
+  const fits = '(ide|stane|ulazi|uđe|može stati)';
   return {
     'a+b': [
       `${add} {b} (na|k|ka|broju) {a}`,
@@ -185,10 +201,14 @@ function createCommands(): PatternsByFormula {
       `${toResult} ${add} [još] {b}`,
       `${add} {b} ${toResult}`,
       `${combine} {a} (s|sa) {b}`,
-      '{a} i {b} (zajedno|ukupno)',
+      '{a} i {b} (zajedno|ukupno|skupa)',
       `${increase} {a} za {b:amount}`,
       `${increase} [${result}] za {b:amount}`,
-      'koliko (je|su|iznosi) {a:number} i {b:number}',
+      '{a:number} i {b:number}',
+      `{a:number} ${EURO} i {b:number} ${EURO}`,
+      '{a} i još {b:number}',
+      `${increase} za {b:percent} {a}`,
+      'koliko je {b:number} više (od|nego) {a}',
     ],
     'a−b': [
       `${subtract} {b} (od|iz|s|sa) {a}`,
@@ -201,11 +221,19 @@ function createCommands(): PatternsByFormula {
       `${decrease} {a} za {b:amount}`,
       `${decrease} [${result}] za {b:amount}`,
       'za koliko je {a} (veće|veći|više) od {b}',
+      'koliko je {a} (veće|veći) od {b}',
+      'koliko je {b:number} manje (od|nego) {a}',
+      '(fali|nedostaje) [od] {b} do {a}',
+      `${add} na {b} da (dobijem|bude) {a}`,
+      `${decrease} za {b:percent} {a}`,
+      '{a:number} bez {b}',
       'za koliko je {b} (manje|manji) od {a}',
     ],
     'a×b': [
       `${multiply} {a} (s|sa|brojem) {b}`,
       `${multiply} ${result} (s|sa|puta) {b}`,
+      `${multiply} {a} puta {b}`,
+      'od {a} {b:percent}',
       `${increase} {a:number} {b:number} puta`,
       `{b:percent} ${fromResult}`,
       `{b:fraction} ${fromResult}`,
@@ -215,8 +243,9 @@ function createCommands(): PatternsByFormula {
       `${divide} ${result} (s|sa|na) {b}`,
       `${divide} na {b} ${parts}`,
       `${decrease} {a:number} {b:number} puta`,
-      'koliko puta {b} (ide|stane) u {a}',
-      'koliko puta (ide|stane) {b} u {a}',
+      `koliko puta {b} ${fits} u {a}`,
+      `koliko puta ${fits} {b} u {a}`,
+      `koliko puta u {a} ${fits} {b}`,
       'koliko je puta {a} (veće|veći) od {b}',
     ],
     a: [`(${combine}|${add}) {a:sum} [zajedno]`, `${multiply} {a:product}`, `${extract} {a}`],
@@ -232,12 +261,20 @@ function createCommands(): PatternsByFormula {
     '√a': 'korjenuj {a}',
     'a÷2': [
       '(pre|ras)polovi[te|ti] {a}',
+      `${decrease} {a} (dvostruko|duplo|upola|napola)`,
       `(pre|ras)polovi[te|ti] [${result}]`,
       `${divide} {a} (napola|popola)`,
       `${divide} [${result}] (napola|popola)`,
     ],
-    'a×2': ['(udvostruči[te|ti]|[po]duplaj) {a}', `(udvostruči[te|ti]|[po]duplaj) [${result}]`],
-    'a×3': ['utrostruči[te|ti] {a}', `utrostruči[te|ti] [${result}]`],
+    'a×(1+b)': `${increase} {a} za {b:fraction}`,
+    'a×(1−b)': `${decrease} {a} za {b:fraction}`,
+    'a÷3': `${decrease} {a} trostruko`,
+    'a×2': [
+      `${increase} {a} (dvostruko|duplo)`,
+      '(udvostruči[te|ti]|[po]duplaj) {a}',
+      `(udvostruči[te|ti]|[po]duplaj) [${result}]`,
+    ],
+    'a×3': [`${increase} {a} trostruko`, 'utrostruči[te|ti] {a}', `utrostruči[te|ti] [${result}]`],
     'a÷b×100': [
       '(koliko (posto je|je posto|posto iznosi)|koji je postotak) {a} od {b}',
       '(koliko posto|koji postotak) od {b} (je|iznosi|čini) {a}',
@@ -247,13 +284,122 @@ function createCommands(): PatternsByFormula {
   };
 }
 
+/** Prices, shared bills and short narratives: "imam 500 i potrošim 120". */
+function createMoneyCommands(): PatternsByFormula {
+  const { add, subtract, divide } = createVerbs();
+  const then = '[i|a|pa|ali|[a] (ako|kad[a])|[i|pa] onda]';
+  const question = '[koliko [je|to|je to] [dođe|ispad(a|ne)|košta|bude]]';
+  const ofThem = '[od (toga|njih)|još]';
+  const spend =
+    '((potroši|plati|posudi|izgubi)(m|mo|o|la|li)|[pro]da(m|o|la)|kupi(m|o|la) [nešto] za)';
+  const receive = '(dobi(jem|o|la)|zaradi(m|o|la)|uplati(m|o|la))';
+  const rise = '(poskup(i|e|io|jelo|ilo|ila)|(po|na)ras(te|tao|la|lo))';
+  const fall = '(pojeftin(i|io|ilo|ila)|padne|pa(o|la|lo)|snižen[o|a|e])';
+  const apply = '[daj[u]|dobijem|napravi|uračunaj|obračunaj|stavi|je|imam]';
+  const people = '(osob(e|a)|ljudi|prijatelja|djece|rat(e|a))';
+  const perPerson =
+    '(koliko [je|to|je to] [dođe|ispad(a|ne)|plaća] (svak(i|o|om|ome)|svatko|po (osobi|glavi)))';
+  const purchase = '(pla(tim|ćam)|(račun|kupnja) [je|iznosi]|je račun|košta|potrošim|za)';
+  const groupSizes = {
+    2: 'dvoj(e|icu)',
+    3: 'troj(e|icu)',
+    4: 'četv(ero|oro|oricu)',
+    5: 'pet(ero|oro|oricu)',
+    6: 'šest(ero|oro|oricu)',
+  };
+  return {
+    ...Object.fromEntries(
+      Object.entries(groupSizes).map(([size, word]) => [
+        `a÷${size}`,
+        [`{a} [${divide}] na [nas] ${word}`, `${divide} {a} na [nas] ${word}`],
+      ]),
+    ),
+    // A bill and a payment leave either change or a debt.
+    '|a−b|': `(račun|cijena|košta[ju|o|la|lo]|stoji) [je|iznosi] {a} ${then} ${spend} {b}`,
+    // Two payments may be a total, or a price and the money handed over.
+    '?': `${spend} {a} ${then} [još] ${spend} {b}`,
+    'a−b': [
+      `{a} ${then} ${ofThem} ${spend} ${ofThem} {b}`,
+      `(od|s|sa) {a} ${then} (${spend}|${subtract}) {b}`,
+      `${spend} {b} od {a}`,
+      `{a} ${then} ${fall} [za] {b:percent}`,
+      `{a} ${then} ${fall} za {b:amount}`,
+      `${fall} [s|sa] {a} za {b:amount}`,
+      `[na] {a} ${question} ${then} ${apply} [s|sa|uz|nakon] ${DISCOUNT} [je|od] {b:percent}`,
+      `[na] {a} ${question} ${then} ${apply} [s|sa|uz|nakon] {b:percent} ${DISCOUNT}`,
+      `od {a} (nakon|uz|${subtract}) ${DISCOUNT} [od] {b:percent}`,
+      `od {a} (nakon|uz|${subtract}) {b:percent} ${DISCOUNT}`,
+      `(${subtract}|${apply}) ${DISCOUNT} [od] {b:percent} (od|s|sa|na) {a}`,
+      `(${subtract}|${apply}) {b:percent} ${DISCOUNT} (od|s|sa|na) {a}`,
+      `${subtract} {b:percent} (poreza|provizije) (od|s|sa|na) {a}`,
+      `{a} (minus|${subtract}) {b:percent} (porez[a]|provizij(a|e))`,
+      `(kusur[a]|[dobijem] (natrag|nazad)) od {a} ${then} ${purchase} {b}`,
+    ],
+    'a+b': [
+      `{a} ${then} [još] ${receive} [još] {b}`,
+      `{a} ${then} ${rise} [za] {b:percent}`,
+      `{a} ${then} ${rise} za {b:amount}`,
+      `${rise} [s|sa] {a} za {b:amount}`,
+      `{a} [bez pdv a] ${question} (i [još]|s|sa|uz|plus|${add}) ${SURCHARGE} [od] {b:percent}`,
+      `{a} [bez pdv a] ${question} (i [još]|s|sa|uz|plus|${add}) {b:percent} ${SURCHARGE}`,
+      `(${add}|stavi|zaračunaj) ${SURCHARGE} [od] {b:percent} na {a}`,
+      `(${add}|stavi|zaračunaj) {b:percent} ${SURCHARGE} na {a}`,
+      `{a} ${SURCHARGE} {b:percent} koliko [je] [to] (ukupno|skupa|sve skupa)`,
+      '{a} (marža|povišica|poskupljenje) {b:percent}',
+      `na {a} ${add} ${SURCHARGE} [od] {b:percent}`,
+      `na {a} ${add} {b:percent} ${SURCHARGE}`,
+    ],
+    // The discount itself, rather than the price after it.
+    'b×a': `(koliko iznosi|koliki je|iznos|vrijednost) ${DISCOUNT} [od] {b:percent} (na|od) {a}`,
+    'a÷b': [
+      `{a} [${divide}|podijeljeno] [ravnomjerno] (na|među|između) {b:number} ${people}`,
+      `{a} [${divide}|podijeljeno] na nas {b:number}`,
+      `{a} ${then} (nas je|ima nas|nas) {b:number} ${perPerson}`,
+    ],
+  };
+}
+
+/** Comparisons, and "3 eura i 50", which may be one amount. */
+function createRefusals(): string[] {
+  return [
+    '[da] (je [li]|jel[i]|li je|dal je|jel je|zar je) {a} (više|manje) (od|nego) {b}',
+    '{a} to (više|manje) (od|nego) {b}',
+    `{a:number} ${EURO} i {b:number}`,
+  ];
+}
+
+/** Words that can stand on either side of the calculation. */
+function createConversationWords(): string[] {
+  return [
+    // Greetings, interjections and discourse particles.
+    'bo(k|g)|hej|ej|e|alo|halo|zdravo|ćao|pozdrav|dobar dan|dobro jutro|dobra večer|o|joj|ajme|uf|ah|aha|ma|ha|da|evo|eto|nu|no',
+    'ok|okej|dobro|u redu|[h]ajde[mo|te]|[h]ajmo|aj|de[der]|daj[te]|pa|a|i|ali|dakle|znači|sad[a]|onda|inače|usput|uglavnom|baš|već|još|tu|ovdje',
+    'bože|isuse|kvragu|[pri|sa]čekaj[te]|ček|stani|samo (malo|tren|čas)|(čekaj|stani) malo|trenutak|moment|[po]slušaj[te]|čuj[te]|[po]gledaj|gle|vidi[mo]|iz znatiželje|za svaki slučaj',
+    // Terms of address and politeness.
+    'kalkulator[e|u]|sayquals|siri|google|star(i|a)|buraz|brate|frende|prijatelju|kompa|rođo|šefe|majstore|čovječe|kolega|ljudi',
+    'dušo|srce|zlato|ljubavi|drag(i|a)|sine|sinko|kćeri|dijete|dite|dečko|momče|curo|curice|sinek|sunce|mil(i|a|o)|dušice|srećo|kume|susjed(e|a)|legendo|kralju|care|bako|dida|mama|tata|mal(i|a)|moj[a|e]|gospodine|gospođo',
+    'molim [lijepo]|lijepo [te|vas] molim|prosim|oprosti[te]|pardon|sori|budi[te] (dob(ar|ra|ri)|ljubaz(an|na|ni))|ako (može[š|te]|nije problem)|[unaprijed|puno] (hvala|fala) [ti|vam|lijepa|lijepo|puno]',
+    // Manner.
+    'brzo|brže|na brzinu|odmah|hitno|samo|točno|tačno|otprilike|približno|cca|napamet|opet|ponov(o|no)|još jednom',
+    'ukupno|sveukupno|skupa|zajedno|sve|u (zbroju|konačnici)|na kraju',
+    // Questions.
+    'kolik(o|i|a|u)|kol(ko|ki|ka)|koj(i|a|e)|čemu|šta|kaj|ča|kako|to|ovo|je|su|jest[e]|iznos(i|e)|daj(e|u)|čini|bude|bit[i]|će[mo]|ću|bil(o|a)|bio|b(j|ij)eše|biše|beše',
+    'ispad(a|ne)|ispalo|dođe|dolazi|iza(đe|ći)|izlazi|jednak[o|a]|[što] (dobi(jem|jemo|ješ|vam|vamo)|se dobije)|dobit[i]',
+    'košta[ju|ti|t|o|la|lo]|stoji|plat(im|imo|i|iti|it)|plaća[m|mo]|po (osobi|glavi|komadu)|svak(i|o|om|ome)|svatko|novca|para|love|eura',
+    'za mene|me[ne]|meni|te|vas|ti|vi|ima(m|mo)|po tebi|misliš',
+    // Requests.
+    '[ne] (može[š|te]|mogu|zna(š|te|m))|mog(ao|la|li)|zaboravi(o|la)|želim|želio|željela|htio|htjela|hoću|hoće(š|te)|treba[m|o|la|lo]|moram|zanima[lo]|interesira|pokušaj|probaj',
+    'reci[te]|reć[i]|kaži[te]|kaže(š|te)|rek(ao|la)|pokaži[te]|pokazati|dati|[sa]znat[i]|[u]pitat[i]|pitam|podsjeti|napiši',
+    '[iz|s|pre]računa(j|jte|jmo|ti|t|š|te|m|mo|o|la)|riješi[te|ti]|[pro]nađi|[pro]naći|odredi[ti]|provjeri[ti|te|m|mo]|napravi|uzmi|baci',
+    'pomo(zi|zite|gni|ći|ć)|rezultat|odgovor|vrijednost|rješenje|[brzo|kratko] pitanje|[nova|konačna] cijena',
+  ];
+}
+
 export function createCroatianTable(): WordTable {
   const { add, subtract, multiply, divide } = createVerbs();
   const bracket = 'zagrad(a|u|e)';
   const open = '(otvor(i|iti|ite|ena)|otvaram|lijeva|početak)';
   const close = '(zatvor(i|iti|ite|ena)|zatvaram|desna|kraj)';
-  const equals =
-    '(je|su|jest[e]|iznos(i|e)|daj(e|u)|čini|bude|bit će|će biti|bi bilo|ispad(a|ne)|dođe|jednak[o|a])';
   return {
     decimalSeparator: 'comma',
     // Separates "što" (what) from "sto" (100).
@@ -268,29 +414,30 @@ export function createCroatianTable(): WordTable {
     openParentheses: `[${open}] ${bracket}|${bracket} ${open}`,
     closeParentheses: `[${close}] ${bracket}|${bracket} ${close}`,
     terms: createTerms(),
-    commands: createCommands(),
+    commands: mergeForms(createCommands(), createMoneyCommands(), { '?': createRefusals() }),
     connectors:
-      'i|pa|a|te|onda|zatim|potom|sad[a]|još|nakon toga|na kraju|to|sve [skupa|zajedno]|[taj] rezultat|jednako',
+      'i|pa|a|te|ako|kad[a]|onda|zatim|potom|sad[a]|još|nakon toga|na kraju|to|sve [skupa|zajedno]|[taj] rezultat|jednako',
     listJoiners: 'i|te',
-    articles: 'broj[a|u|em|eva|eve]',
-    currencies: { '€': 'eur[o|a]', $: 'dolar[a]', kn: 'kun(a|e|u)|kn' },
+    articles: 'broj[a|u|em|eva|eve]|(iznos[a|u]|cijen(a|e|u|i)|račun[a]) [od]|tih|ovih',
+    currencies: {
+      '€': EURO,
+      $: 'dolar[a|e]',
+      kn: 'kun(a|e|u)|kn',
+      BAM: '[konvertibiln(ih|e)] (mark(a|e|u)|maraka)',
+      RSD: 'dinar[a]',
+      CHF: 'fran(ak|ka|aka)',
+    },
+    fillers:
+      'ovaj|ono|onaj|ee[e]|e[h]m|hm[m]|mmm|zapravo|ustvari|uopće|ba|bre|molim (te|vas)|mi|nam|se|ja|sam|smo|bi[h|ste|smo]',
     // Without diacritics "što" is "sto" (100), so it is listed only with the word after it.
     leadIns: [
-      'bok|hej|halo|zdravo|dobar dan|ok|okej|dobro|ajde|hajde|daj[te]|pa|a|i|dakle|sad[a]|slušaj|kalkulator[e]|sayquals',
-      'molim [te|vas]|oprosti[te]|brzo|samo|točno|zapravo|otprilike|približno|ukupno',
-      `kolik(o|i|a)|kolko|koj(i|a|e)|čemu|šta|kaj|kako|${equals}|to|osta(je|ne)`,
-      'što (je|su|daje|dobijem|dobijemo|dobiješ|se dobije)|se dobije|dobije(m|š|mo)',
-      'mi|nam|se|za mene|ja|ti|li|da|ako|kad[a]|bi[h|ste]|jel',
-      'može[š|te]|mog(ao|la)|znaš|znate|želim|želio|željela|htio|htjela|hoću|hoćeš|treba[m]|moram|zanima me|pokušaj|probaj',
-      'reci[te]|reći|kaži[te]|kažeš|pokaži[te]|pokazati|dati|[sa]znati',
-      '[iz]računa(j|jte|ti|t|š)|riješi[te|ti]|[pro]nađi|[pro]naći|odredi[ti]|provjeri[ti]|napravi|uzmi',
-      'pomozi [s|sa|oko]|pomoći [s|sa|oko]|rezultat [od|za]|odgovor [na|za]|vrijednost [od]|rješenje [od|za]|pitanje|izraz[a]|zadatak|račun',
+      ...createConversationWords(),
+      'što (je|su|daje)|sekund(u|a|icu)|li|jel[i]|dal|ako|kad[a]|recimo|na primjer|ima(o|la|li)',
+      'pomo(zi|zite|ći) (s|sa|oko)|rezultat (od|za)|odgovor (na|za)|vrijednost od|rješenje (od|za)|izraz[a]|zadat(ak|ka|kom)|zadać(a|e|u|om)|matematik(a|e|om)|ovim',
+      'račun|roba|jakna|cipele|tenisice|majica|karta|ručak|večera|mirovina|najam|stanarina|na računu|u novčaniku',
     ],
-    closings: [
-      'molim [te|vas] [lijepo]|hvala [ti|vam|lijepa]|za mene|mi|brzo|točno|ukupno',
-      `koliko|kolko|čemu|${equals}|to|osta(je|ne)|[što] (dobije(m|š|mo)|se dobije)`,
-      '[i] [(koji|koliki) je] rezultat|izračunaj',
-    ],
+    closings: createConversationWords(),
+    remainderWords: '[pre]osta(je|ne|lo|ti)',
     examples: [
       { category: 'basic', transcript: '12 puta 7', expression: '12×7' },
       { category: 'basic', transcript: 'oduzmi 18 od 250', expression: '250−18' },
