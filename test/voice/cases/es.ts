@@ -61,6 +61,7 @@ export const SPANISH_CASES: LanguageCases = {
       ['es 9 más que 4', null],
       ['47 entre 5 cuánto sobra', null],
       ['el 12 por ciento de', null],
+      ['2 euros con 30 por 4', '2.30×4'],
     ],
     'es-MX': [
       ['1,250 más 3', '1250+3'],

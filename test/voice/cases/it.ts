@@ -54,6 +54,7 @@ export const ITALIAN_CASES: LanguageCases = {
       ['togli il 10% di sconto da 70', '70−10%'],
       ['47 diviso 5 quanto avanza', null],
       ['il 12 per cento di', null],
+      ['2 euro e 30 per 4', '2.30×4'],
     ],
   },
 };

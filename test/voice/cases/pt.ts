@@ -49,6 +49,7 @@ export const PORTUGUESE_CASES: LanguageCases = {
       ['tira 10% de desconto de 70', '70−10%'],
       ['47 dividido por 5 sobra quanto', null],
       ['12% de', null],
+      ['2 reais e 30 vezes 4', '2.30×4'],
     ],
     'pt-PT': [
       ['dezassete mais dezanove', '17+19'],

@@ -58,6 +58,7 @@ export const ROMANIAN_CASES: LanguageCases = {
       ['e 9 mai mare decât 4', null],
       ['5 fără un sfert', null],
       ['47 împărțit la 5 cât rămâne', null],
+      ['2 lei și 30 ori 4', '2.30×4'],
     ],
   },
 };

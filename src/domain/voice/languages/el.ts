@@ -284,8 +284,12 @@ function createMoneyCommands(): PatternsByFormula {
       `{a} ${subject} (έχει|μου κάν(ει|ουν)|μετά από) {b:percent} έκπτωση`,
       `{a} ${subject} (έχει|μου κάν(ει|ουν)|μετά από) έκπτωση {b:percent}`,
     ],
-    // The second number may be cents or a second amount.
-    '?': '{a:number} (ευρώ|€) (και|κι) {b:number}',
+    '?': [
+      // The second number may be cents or a second amount.
+      '{a:number} (ευρώ|€) (και|κι) {b:number}',
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (ευρώ|€) (και|κι) {b:number} (ευρώ|€) (επί|x|*|δια|/) {c}',
+    ],
     'a+b': [
       '{a:number} (ευρώ|€) (και|κι) {b:number} (ευρώ|€)',
       `${have} {a} ${subject} (πάρω|παίρνω|πήρα|κερδί(σω|ζω)|μου (δίνουν|δώσουν|έδωσαν)) [άλλα|ακόμα] {b}`,

@@ -196,7 +196,7 @@ function createTerms(): PatternsByFormula {
 
 function createCommands(): PatternsByFormula {
   // Object pronouns attach to the verb: súmale, divídemelo.
-  const pronouns = '[me|nos][le|les|lo|la]';
+  const pronouns = '[me|le|les|lo|la|melo]';
   const conjugateAr = (stems: string): string =>
     `${groupForms(stems)}(a|as|o|e|es|ar|ad|amos|emos|ando|aría[s]|an)${pronouns}`;
   const conjugateIr = (stems: string): string =>
@@ -347,8 +347,13 @@ function createMoneyCommands(): PatternsByFormula {
       `(${apply}|haz[me][le]) {b:percent} de ${DISCOUNT} (a|al|sobre|en) {a}`,
       `(${apply}|haz[me][le]) un[a] ${DISCOUNT} ${OF} {b:percent} (a|al|sobre|en) {a}`,
     ],
-    // The second number may be cents or a second amount.
-    '?': '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number}',
+    '?': [
+      // The second number may be cents or a second amount.
+      '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number}',
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number} (euro[s]|€|dólar[es]|peso[s]) (por|x|*|entre|/) {c}',
+      '{a:number} (euro[s]|dólar[es]|peso[s]) con {b:number} (euro[s]|dólar[es]|peso[s]) (por|x|*|entre|/) {c}',
+    ],
     'a+b': [
       '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number} (euro[s]|€|dólar[es]|peso[s])',
       `${have} {a} ${subject} ${receive} [otros] {b} [más]`,
@@ -358,6 +363,7 @@ function createMoneyCommands(): PatternsByFormula {
       `${apply} [un[a]|el] ${SURCHARGE} ${OF} {b:percent} (a|al|sobre) {a}`,
       '{a:number} con {b:number} (sumados|juntos)',
       `(a|al) {a} [si] ${apply} {b:percent} [más|de ${SURCHARGE}]`,
+      '{a:number} (euro[s]|dólar[es]|peso[s]) con {b:number} (euro[s]|dólar[es]|peso[s])',
     ],
     'a+b+c': '{a:number} (y|,) {b:number} y {c:number} [sumados|juntos]',
     'a×b':
@@ -441,8 +447,9 @@ export function createSpanishTable(region: string): WordTable {
     listJoiners: 'y|con',
     articles: 'el|la|[el] número',
     currencies: {
-      '€': '[de] euro[s]|eurito[s]|pavo[s]', // The sign also stands for pesos.
-      $: '[de] (dólar[es]|peso[s])|pesito[s]|mango[s]|varo[s]|baro[s]',
+      // With the joiner in the name, "3 euros con 20" is one amount.
+      '€': '[de] euro[s]|euro[s] con|eurito[s]|pavo[s]', // The sign also stands for pesos.
+      $: '[de] (dólar[es]|peso[s])|(dólar[es]|peso[s]) con|pesito[s]|mango[s]|varo[s]|baro[s]',
       '£': 'libra[s] esterlina[s]',
       PEN: '[de] sol[es]',
       GTQ: 'quetzal[es]',

@@ -356,8 +356,12 @@ function createMoneyCommands(): PatternsByFormula {
       `applique[z|r] [un[e]] ${DISCOUNT} de {b:percent} (sur|à) {a}`,
       '{a} [qui] (baisse|diminue) de {b:amount}',
     ],
-    // The second number may be cents or a second amount.
-    '?': '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number}',
+    '?': [
+      // The second number may be cents or a second amount.
+      '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number}',
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number} (euro[s]|€|dollar[s]|franc[s]) (fois|x|*|divisé par|sur|/) {c}',
+    ],
     'a+b': [
       '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number} (euro[s]|€|dollar[s]|franc[s])',
       `${have} {a} [et|puis] ${subject} ${receive} {b} [de plus|en plus]`,
@@ -394,7 +398,7 @@ function createNeutralWords(): string[] {
     "merci [beaucoup|bien|d'avance|infiniment]|je (te|vous) (prie|remercie)|please|pour (moi|nous|voir|vérifier|savoir|être sûr[e])|si possible|(gentil[le]|sympa|aimable)|sois|soyez",
     "au (total|final)|en tout|à la fin|en tout et pour tout|tout compris|à l'arrivée|chacun[e]|par (personne|tête)|(à|pour) chacun[e]",
     // Questions, pronouns and verbs.
-    "[à] combien|comb|que|qu'|quoi|à quoi|comment|quel[le][s] [nombre|chiffre]|ce (que|qu')|est-ce [que|qu']|c'|ça|cela|ce|ceci|je|j'|tu|t'|on|l'on|nous|vous|il[s]|elle|me|m'|moi|te|toi|y|en|-t-il",
+    "[à] combien|comb|que|qu'|quoi|à quoi|comment|quel[le][s] [nombre|chiffre]|ce (que|qu')|est-ce [que|qu']|c'|ça|cela|ce|ceci|je|j'|tu|t'|on|l'on|nous|vous|il[s]|elle|me|m'|moi|te|toi|y|en|t-il",
     'fai(t|s|re|sait|tes|sons)|font|fer(a|ont|ait|aient|ais|iez)|donn(e|es|ent|er|ez|era|erait|ait)|vau(t|drait)|valent|valoir|égal[e][nt]|éga(l|le|ux) [à]|est|sont|était|être|ser(a|ait|ont|aient|ais|iez)|représente[nt]',
     "(correspond|équivaut|s'élève|se monte|revien(t|nent|dra|drait)|arriv(e|es|ons)|tombe) [à]|coût(e|ent|er|era|erait|ait)|pa(ie|ye|yer|ierai|iera)|devien(t|dra)|obtien(s|t|drai)|obtenez|obtenir|ai|as|a-t-on|on a|avons|avez|aur(ai|a|ais|ait)|va[is|s]",
     'peu(x|t)|pouvez|pourr(ais|ait|iez|as)|veu(x|t)|voulez|veuillez|voudr(ais|ait|iez)|voulais|aimer(ais|ait|ions)|souhaite[rais]|doi(s|t)|devr(ais|ait)|faut|faudrait',
@@ -419,7 +423,7 @@ function createLeadIns(): Forms {
 function createClosings(): Forms {
   return [
     ...createNeutralWords(),
-    'la part de chacun|ttc|en poche|à payer|je vous en prie|bonne (journée|soirée)',
+    'la part de chacun|en poche|à payer|je vous en prie|bonne (journée|soirée)',
   ];
 }
 

@@ -347,6 +347,10 @@ function createMoneyCommands(): PatternsByFormula {
       `(applica[re|mi|ci]|fa(i|mmi)) {b:percent} di ${DISCOUNT} (${TO}|${ON}) {a}`,
       `(applica[re|mi|ci]|fa(i|mmi)) (lo|uno) ${DISCOUNT} ${OF} {b:percent} (${TO}|${ON}) {a}`,
     ],
+    '?': [
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} euro e {b:number} euro (per|x|*|diviso|/) {c}',
+    ],
     'a+b': [
       `${have} {a} ${subject} ${receive} [altri] {b} [in più]`,
       `{a} [e|se] (lascio|lasciamo) {b:percent} di mancia ${total}`,
@@ -357,6 +361,7 @@ function createMoneyCommands(): PatternsByFormula {
       `ricaric(a|are) {a} ${OF} {b:percent}`,
       `{a} (ivat(o|a|i) ${TO}|(ricaricat|rincarat)(o|a|i) ${OF}) {b:percent}`,
       '(metti|metto|mettiamo|mettendo) (insieme|assieme) {a} (e|con) {b}',
+      '{a:number} euro e {b:number} euro',
     ],
     'a×b':
       "{a:number} (articoli|biglietti|pezzi|pacchi|bottiglie|scatole|pizze|caffè|persone) (a|da) {b:number} [l'uno|l'una]",
@@ -379,7 +384,7 @@ function createNeutralWords(): string[] {
     'allora|dunque|quindi|cioè|insomma|comunque|niente|bene|ma|però|ora|adesso|già|pure|anche|invece|intanto|poi|qui|qua|così|proprio|magari|forse|in pratica|a proposito|per (caso|curiosità|esempio|sicurezza)|secondo (te|lei)|di nuovo|ancora|un momento',
     "al volo|subito|veloce[mente]|rapidamente|in fretta|a mente|esattamente|precisamente|di preciso|circa|all'incirca|più o meno|solo|soltanto|semplicemente",
     'gentilmente|cortesemente|(ti|la) (prego|ringrazio)|grazie [mille|tante]|per me|please|se (puoi|può|riesci|possibile|non (ti|le) dispiace)|sii gentile',
-    'in (totale|tutto)|alla fine|complessivamente|a (testa|persona)|ciascun(o|a)|ognun(o|a)|cadaun(o|a)|per (uno a testa|ciascuno|persona)|pro capite',
+    'in (totale|tutto)|alla fine|complessivamente|a (testa|persona)|ciascun(o|a)|ognun(o|a)|cadaun(o|a)|per (ciascuno|persona)|pro capite',
     // Questions, pronouns and verbs.
     "[a] quant(o|i|e|a)|quant'|qual[e|i] [numero]|[a] [che] (cosa|cos')|che [numero]|come|io|tu|lei|te|mi|ti|ci|si|me (lo|la|ne)|ne|questo",
     'fa|fanno|far(à|ebbe|anno|ebbero)|faccia|faceva|è|sono|era|sia|essere|sar(à|ebbe|anno|ebbero)|dà|danno|vien(e|i) [fuori]|vengono|venire|verr(à|ebbe)|esce [fuori]|vale|risulta|equivale [a]|corrisponde [a]|ammonta [a]|uguale [a]|diventa[no]',
@@ -434,7 +439,8 @@ export function createItalianTable(): WordTable {
     listJoiners: 'e|ed',
     articles: "il|lo|la|l'|[il] numero",
     currencies: {
-      '€': '[di] euro|euri|eur',
+      // With the joiner in the name, "2 euro e 60" is one amount.
+      '€': '[di] euro|euro e|euri|eur',
       $: '[di] dollar(o|i)',
       '£': '[di] sterlin(a|e)',
       CHF: 'franc(o|hi)|chf',

@@ -325,8 +325,12 @@ function createMoneyCommands(): PatternsByFormula {
       '(geef|doe|krijg) {b:percent} korting op {a}',
       '{b:percent} korting van {a} (aftrek[t|ken]|afhaal[t]|afhalen|eraf)',
     ],
-    // The second number may be cents or a second amount.
-    '?': '{a:number} (euro|€) en {b:number}',
+    '?': [
+      // The second number may be cents or a second amount.
+      '{a:number} (euro|€) en {b:number}',
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (euro|€) en {b:number} (euro|€) (keer|maal|x|*|gedeeld door|/) {c}',
+    ],
     'a+b': [
       '{a:number} (euro|€) en {b:number} (euro|€)',
       `${have} {a} ${subject} (krijg[t]|kreeg|verdien|win) [er] [nog] {b} [bij|erbij]`,

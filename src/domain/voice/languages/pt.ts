@@ -334,6 +334,10 @@ function createMoneyCommands(): PatternsByFormula {
       `(${apply}|dá|dar|faz) {b:percent} de ${DISCOUNT} ${ON} {a}`,
       `(${apply}|dá|dar|faz) [um|o] ${DISCOUNT} de {b:percent} ${ON} {a}`,
     ],
+    '?': [
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (euro[s]|real|reais) e {b:number} (euro[s]|real|reais) (vezes|x|*|dividido por|/) {c}',
+    ],
     'a+b': [
       `${have} {a} ${subject} ${receive} [mais] {b}`,
       `{a} [e|se] (deixo|deixar|deixando) {b:percent} de gorjeta ${total}`,
@@ -343,6 +347,7 @@ function createMoneyCommands(): PatternsByFormula {
       `${apply} [um[a]|o|a] ${SURCHARGE} de {b:percent} ${ON} {a}`,
       '{a} (com|mais) {b:percent} (em cima|por cima|do garçom)',
       '{a} [e|se] (subiu|sobe|subir|aumentou) {b:percent}',
+      '{a:number} (euro[s]|real|reais) e {b:number} (euro[s]|real|reais)',
     ],
     'a×b':
       '{a:number} (artigos|itens|ingressos|bilhetes|pacotes|garrafas|caixas|unidades|peças|parcelas|prestações|pessoas) (a|de) {b:number} [cada]',
@@ -419,11 +424,15 @@ export function createPortugueseTable(region: string): WordTable {
     listJoiners: 'e|com',
     articles: 'o|a|[o] número',
     currencies: {
-      '€': '[de] euro[s]',
+      // With the joiner in the name, "7 euros e 50" is one amount.
+      '€': '[de] euro[s]|euro[s] e',
       $: '[de] dólar[es]',
       '£': 'libra[s] esterlina[s]',
       // In Portugal a conto is a thousand escudos.
-      R$: ['r$|[de] (real|reais)', region === 'PT' ? [] : 'conto[s]|pila[s]|mango[s]'].flat(),
+      R$: [
+        'r$|[de] (real|reais)|(real|reais) e',
+        region === 'PT' ? [] : 'conto[s]|pila[s]|mango[s]',
+      ].flat(),
       paus: 'pau[s]',
       AOA: 'kwanza[s]',
       MZN: 'metica(l|is)',

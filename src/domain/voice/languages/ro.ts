@@ -320,6 +320,10 @@ function createMoneyCommands(): PatternsByFormula {
       `${apply} ${DISCOUNT} [de] {b:percent} (la|pe) {a}`,
       '{a} [se] (ieftinește|ieftinit|reduce) cu {b:amount}',
     ],
+    '?': [
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} ([de] (lei|leu)) și {b:number} ([de] (lei|leu)) (ori|x|*|împărțit la|/) {c}',
+    ],
     'a+b': [
       `${have} {a} ${subject} (primesc|câștig|iau|am (primit|câștigat)) [încă] {b}`,
       `${apply} {b:percent} [${SURCHARGE}|în plus] (la|peste|pe) {a}`,
@@ -328,6 +332,7 @@ function createMoneyCommands(): PatternsByFormula {
       `la {a} [mai] ${apply} {b}`,
       `{b:percent} ${SURCHARGE} (la|din) {a} ${total}`,
       '{a} [se] (scumpește|scumpit|mărește) cu {b:amount}',
+      '{a:number} ([de] (lei|leu)) și {b:number} ([de] (lei|leu))',
     ],
     'a×b':
       '{a:number} [de] (bucăți|bilete|pachete|sticle|cutii|persoane|rate) (a|la|de|cu) [câte] {b:number} [bucata]',
@@ -364,7 +369,7 @@ function createLeadIns(): Forms {
   return [
     ...createNeutralWords(),
     // Alone, "mie" (to me) and "nouă" (to us) are the numbers 1000 and 9.
-    '(mi|îmi) și mie|(spu(i|ne)|zi[ci|ce]|calcul(ezi|a)|faci|face|dai|arăți) și mie|ne și nouă|mie îmi|(ajut(ă|a|i) [mă]) și pe mine [cu|la]',
+    '(mi|îmi) și mie|(spu(i|ne)|zi[ci|ce]|calcul(ezi|a)|faci|face|dai|arăți) și mie|ne și nouă|(ajut(ă|a|i) [mă]) și pe mine [cu|la]',
     'și|iar|dacă|când|să (zicem|presupunem) [că]|că|nevoie [de]|ajut(ă|a|i|ați) [mă] (cu|la)|nu (mai știu|știu|țin minte)|am uitat|idee|o (întrebare|curiozitate|chestie) [rapidă|scurtă]|curio(s|asă)|pentru temă',
     'rezultat[ul] (pentru|la|lui|de la)|răspuns[ul] (pentru|la)|valoarea pentru|soluți(a|e) (pentru|la)',
     '[această|următo(area|rul)|un|o] (calcul[ul|ului]|operați(a|e|ei)|ecuați(a|e|ei)|problem(a|ei)|expresi(a|ei)|socoteala|întrebare)',
@@ -399,7 +404,8 @@ export function createRomanianTable(): WordTable {
     listJoiners: 'și [cu]',
     articles: 'numărul[ui]|numerele|cifra|lui',
     currencies: {
-      lei: '[de] (lei|leu|ron[i])',
+      // With the joiner in the name, "6 lei și 50" is one amount.
+      lei: '[de] (lei|leu|ron[i])|[de] (lei|leu) și',
       '€': '[de] euro[i]',
       $: '[de] dolar[i]',
       '£': '[de] lir(ă|e) [sterline]',
