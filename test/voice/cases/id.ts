@@ -47,6 +47,10 @@ export const INDONESIAN_CASES: LanguageCases = {
       ['5 sama dengan 3', null],
       ['100 dolar berapa rupiah', null],
       ['3 meter tambah 5 meter', null],
+      ['bang tagihan 900 ribu patungan 4 orang per orang berapa', '900000÷4'],
+      ['punya uang 800 dipakai 150 sisa berapa', '800−150'],
+      ['90 naik sepertiga', '90×(1+1÷3)'],
+      ['apakah 2/3 lebih besar dari 0,6', null],
     ],
   },
 };

@@ -47,6 +47,10 @@ export const VIETNAMESE_CASES: LanguageCases = {
       ['10 chia 3 dư mấy', null],
       ['100 đô cộng 5 đồng', null],
       ['3 mét cộng 5 mét', null],
+      ['ủa 900 nghìn chia đều cho 4 đứa mỗi đứa bao nhiêu', '900000÷4'],
+      ['có 800 tiêu hết 150 còn bao nhiêu', '800−150'],
+      ['mỗi vé 70 nghìn mua 3 vé hết bao nhiêu', '70000×3'],
+      ['90 tăng một phần ba', '90×(1+1÷3)'],
     ],
   },
 };

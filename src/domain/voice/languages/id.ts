@@ -1,6 +1,12 @@
 import { groupForms, mergeForms } from '../lexicon/forms';
 import type { NumberTable, PatternsByFormula, WordTable } from '../wordTable';
 
+const TAX =
+  '(pajak|ppn|tip[s]|bunga|komisi|untung|margin|laba|[biaya] (servis|service|layanan|admin))[nya]';
+const DISCOUNT = '([di]diskon|disc|discount|potongan [harga]|korting|promo)[nya]';
+const GOODS =
+  '(barang|baju|celana|sepatu|tas|buku|tiket|hp|makan[an]|belanja[an]|tagihan|bon|gaji|modal|sewa|biaya|ongkos|uang|duit|saldo|tabungan|harga)[nya|ku]';
+
 function createNumbers(): NumberTable {
   const digitsFromTwo = {
     2: 'dua',
@@ -21,7 +27,7 @@ function createNumbers(): NumberTable {
     10: 'sepuluh',
     11: 'sebelas',
     100: 'seratus',
-    1000: 'seribu',
+    1000: 'seribu|serebu',
     1e6: 'sejuta',
     1e9: 'semil(i|y)ar',
     1e12: 'setril(i|y)un',
@@ -35,13 +41,15 @@ function createNumbers(): NumberTable {
     2000: 'noceng',
     5000: 'goceng',
     1e4: 'ceban',
+    2e4: 'noban',
+    5e4: 'goban',
   };
   return {
     cardinals: mergeForms(cardinals, slang),
     scales: {
       10: 'puluh',
       100: 'ratus',
-      1000: 'ribu|rb',
+      1000: 'ribu|rebu|rb',
       1e6: 'juta|jt',
       1e9: 'mil(i|y)ar[d]',
       1e12: 'tril(i|y|iy)un',
@@ -60,6 +68,7 @@ function createNumbers(): NumberTable {
     },
     numeratorLinks: 'per',
     mixedNumberJoiners: 'dan',
+    currencySubunits: 'sen',
     offsetsAfter: {
       '1/2': 'setengah',
       '1/3': 'sepertiga',
@@ -90,18 +99,19 @@ function createTerms(): PatternsByFormula {
       `{a:number} kali ${of} {b}`,
       '{a} [di]kali {b:number} kali lipat',
     ],
-    'a+b': '{b} lebih (banyak|besar) dari[pada] {a}',
+    'a+b': '{b} lebihnya dari[pada] {a}',
     '|a−b|': `(selisih|beda|perbedaan) ${between} {a} ${and} {b}`,
     'a−b': [
       `pengurangan ${between} {a} (${and}|oleh) {b}`,
       '(diskon|potongan [harga]|korting) {b:percent} (dari|untuk|atas) [harga] {a}',
-      '{b} lebih (sedikit|kecil) dari[pada] {a}',
+      '{b} kurangnya dari[pada] {a}',
     ],
     'a÷b': `(hasil bagi|pembagian) ${between} {a} (${and}|oleh) {b}`,
     a: [
       `(jumlah|penjumlahan|pertambahan|penambahan|total|hasil tambah) ${between} {a:sum}`,
       `(hasil kali|perkalian) ${between} {a:product}`,
-      '(pajak|ppn|tip|bunga) {a:percent}',
+      `${TAX} {a:percent}`,
+      `{a:percent} ${TAX}`,
     ],
     '(a+b)÷2': `rata-rata ${between} {a} ${and} {b}`,
     'a×2': `(dobel|double) [${of}] {a}`,
@@ -118,46 +128,86 @@ function createCommands(): PatternsByFormula {
   const subtract = '((kurang|mengurang)(i|kan|in)|kurang|potong|ambil)';
   const multiply = '(kali[kan|in]|mengali(kan|in))';
   const divide = '([mem]bagi[kan|in]|bagilah)';
+  const increase = '[mau|terus|kalau] (naik|dinaik(kan|in)|bertambah|nambah|meningkat|[di]markup)';
+  const decrease = '[mau|terus|kalau] (turun|diturun(kan|in)|berkurang|dipotong|potong|diambil)';
+  const spend =
+    '([di|ke|ter]pak(ai|e)|[di]belanja[kan|in]|[di]beli[kan|in]|[di]bayar[kan|in]|jajan|keluar|habis|hilang)';
+  const people = '(orang|anak|teman|bagian|bulan|porsi)';
+  const split = '([di]bagi [rata]|dibagikan|patungan|urunan|dicicil|split)';
+  const counter = '(buah|biji|pcs|bungkus|porsi|botol|gelas|lembar|kilo|kg|liter|orang|hari|bulan)';
   return {
     'a+b': [
       `${add} {a} (${withWord}|dan) {b}`,
       `${add} {b} (ke [dalam]|[ke]pada) {a}`,
       '{b} ditambahkan (ke|[ke]pada) {a}',
-      '{a} (naik|dinaikkan|bertambah|meningkat) [sebesar|sebanyak] {b}',
-      'naikkan {a} (sebesar|sebanyak) {b}',
+      `{a} ${increase} [sebesar|sebanyak] {b:amount}`,
+      'naikkan {a} (sebesar|sebanyak) {b:amount}',
       'naikkan {a} {b:percent}',
       `(tambah(kan|in)|jumlahkan) ${it} [${withWord}] {b}`,
+      `{a} (kena|sama|dengan|termasuk|pakai|pake|ambil|belum termasuk) ${TAX} {b:percent}`,
+      '{a} [terus|lalu] (dapat|dapet|dikasih) [lagi] {b:number}',
+      '{a:number} (sama|dan) {b:number} [itu] (jadi[nya]|berapa)',
+      // Without berapa these are yes/no comparisons.
+      'berapa[kah] {b} lebih (banyak|besar) dari[pada] {a}',
+      '{b} lebih (banyak|besar) dari[pada] {a} [itu|adalah] berapa',
     ],
     'a−b': [
       `${subtract} {b} dari {a}`,
       `${subtract} {a} (${withWord}|sebanyak|sebesar) {b}`,
-      // After a division sisa is the remainder, so it is not a lead-in or a closing.
-      'sisa[nya] [dari|jika|kalau] {a} ([di]kurang[i]|-) {b}',
-      '{a} ([di]kurang[i]|diambil|-) {b:operand} [berapa] sisa[nya]',
       '{b} (dikurangkan|diambil) dari {a}',
-      '{a} (turun|diturunkan|berkurang|dipotong|potong|diambil) [sebesar|sebanyak] {b}',
-      '{a} [dengan|setelah|dapat|kena|dikurangi] ([di]diskon|potongan [harga]|korting) [sebesar] {b}',
-      'turunkan {a} (sebesar|sebanyak) {b}',
+      `{a} ${decrease} [sebesar|sebanyak] {b:amount}`,
+      `{a} [dengan|setelah|dapat|dapet|kena|dikurangi|dipotong|ada|lagi|kalau|mau|dikasih|terus] ${DISCOUNT} [sebesar] {b:amount}`,
+      'turunkan {a} (sebesar|sebanyak) {b:amount}',
       `(kurang(kan|in)|potong|diskon) ${it} [${withWord}] {b}`,
+      'berapa[kah] {b} lebih (sedikit|kecil) dari[pada] {a}',
+      '{b} lebih (sedikit|kecil) dari[pada] {a} [itu|adalah] berapa',
+      `{a} [terus|lalu|sudah|udah] [saya|aku|gue] ${spend} {b:number} [berapa] (sisa[nya]|tersisa|tinggal|kembali[an][nya])`,
+      '{a} [terus|lalu] (dipak(ai|e)|kepak(ai|e)|terpakai|dibelanjakan) {b:number}',
+      '[bayar] {a:number} (belanja[nya]|harganya|totalnya|habis) {b:number} [berapa] kembali[an][nya]',
+      '{b:number} [saya|aku] (bayar[nya]|uangnya) [pakai|pake] {a:number} [berapa] kembali[an][nya]',
+      `${subtract} ${DISCOUNT} {b:percent} dari {a}`,
     ],
-    'a×b': [`${multiply} {a} (${withWord}|dan) {b}`, `${multiply} ${it} ${withWord} {b}`],
+    'a×b': [
+      `${multiply} {a} (${withWord}|dan) {b}`,
+      `${multiply} ${it} ${withWord} {b}`,
+      `{b:number} ${counter} ([harga] satu[an]nya|masing-masing|per ${counter}|[di]kali|x) {a:number}`,
+      `{a:number} (per ${counter}|se${counter}|satunya) [beli|kali] {b:number} [${counter}]`,
+      `(satu ${counter}|se${counter}|satunya) {a:number} [kalau] (beli|kali) {b:number} [${counter}]`,
+    ],
     'a÷b': [
       `${divide} [rata] {a} (${withWord}|oleh|[men]jadi|ke|untuk) {b} [bagian|orang]`,
       '{a} dibagi [rata] [menjadi|jadi|ke|untuk] {b} (bagian|orang)',
       `${divide} ${it} (${withWord}|[men]jadi) {b}`,
+      `{a} (${split}|/) [ke|buat|untuk|sama|jadi] [ber-] {b:number} ${people}`,
+      `{a} ${split} ber- {b:number}`,
+      `{a} (buat|untuk) {b:number} ${people} (seorang[nya]|per orang[nya]|masing-masing)`,
     ],
     a: [
       `${add} {a:sum}`,
       '{a:sum} (dijumlah[kan]|ditambahkan|ditotal|digabung[kan])',
       '(kalikan|mengalikan) {a:product}',
       '{a:product} dikalikan',
+      '{a:sum} (total[nya]|jumlahnya|semuanya|digabungin|dijumlahin|ditotalin)',
     ],
     'a^2': ['kuadratkan {a}', `kuadratkan ${it}`],
     'a^b': [`pangkatkan {a} ${withWord} {b}`, `pangkatkan ${it} [${withWord}] {b}`],
     '√a': 'akarkan {a}',
     'a×2': ['[lipat] gandakan {a}', '{a} (digandakan|dilipatgandakan)', `gandakan ${it}`],
     'a÷b×100': ['{a} [itu|adalah] berapa persen[nya] dari {b}', 'berapa persen[kah] {a} dari {b}'],
+    'a×(1+b)': `{a} ${increase} [sebesar|sebanyak] {b:fraction}`,
+    'a×(1−b)': `{a} (${decrease}|${DISCOUNT}) [sebesar|sebanyak] {b:fraction}`,
   };
+}
+
+/** Returns the words that can stand before or after a calculation without changing it. */
+function createDiscourseWords(): string[] {
+  return [
+    'oh|ah|eh|ih|aduh|duh|waduh|wah|lho|loh|hah|woi|woy|oi|hey|iya|yuk|sip|baik[lah]|anu|gini|begini|gitu|kan|kok|toh|to|mah|teh|atuh|euy|rek|sih|aja|saja|doang|dulu|lagi|tadi|barusan|sekarang|ini|itu|emang[nya]|memang[nya]|sebenarnya|berarti|pokoknya|btw|ngomong-ngomong',
+    'kak[ak]|bang|abang|mas|mba[k]|pak|bapak|bu|ibu|bunda|dek|dik|adik|nak|om|tante|nek|nenek|kakek|mama|papa|bro|sis|gan|bos|cuy|coy|guys|sob|kawan|teman|sayang|kang|neng|cak|google|siri',
+    'gua|gw|lu|lo|elo|kami|ane|assalamualaikum|selamat (pagi|siang|sore|malam)|punten|maaf|sori|plis|pls|thanks|trims|nuhun|matur nuwun|tolongin',
+    'cepet[an]|cepat|buruan|segera|[se]bentar|tunggu|pas[nya]|tepat[nya]|persis[nya]|semua|keseluruhan|akhir[nya]|cek[in]|periksa|lihat|liat|nanya|numpang|penasaran|bingung|lupa|ngitung[in]|hitungin|itung(kan|in)|dihitung|cariin|kasih (tau|tahu)|pengin|pingin|kepingin|buat|untuk',
+    'piro|pira|sabaraha|berape|berapaan|brapa',
+  ];
 }
 
 export function createIndonesianTable(): WordTable {
@@ -182,8 +232,10 @@ export function createIndonesianTable(): WordTable {
     connectors:
       'lalu|kemudian|terus|trus|dan|(setelah|habis|sesudah) itu|selanjutnya|baru|hasilnya|semua[nya]|lagi',
     listJoiners: 'dan|dengan|sama',
-    articles: 'angka|bilangan|positif',
+    articles: 'angka|bilangan|positif|harga',
     currencies: { Rp: 'rupiah|rp|perak', $: 'dol[l]ar', '€': 'euro' },
+    remainderWords: 'sisa[nya]|tersisa',
+    fillers: 'hm[m][m]|em[m]|eh|ee[e]|anu|um[m]',
     leadIns: [
       politeness,
       'hai|hei|halo|ok[e]|eh|nah|jadi|permisi|maaf|kalkulator|sekarang|cepat|mohon|silakan|ayo|minta',
@@ -192,11 +244,17 @@ export function createIndonesianTable(): WordTable {
       '([mem]beri|kasih) (tahu|tau)[kan]|[mem]beritahuku|beri[kan]|kasih|katakan|sebutkan|tunjukkan|bilang|ta[h]u[kah] [tidak|[e]nggak|ga[k]]|bisa (tidak|[e]nggak|ga[k])|mengetahui|[ber]tanya|[ke]pada (saya|aku)',
       `${answer} [dari[pada]|untuk|atas]|jumlah[nya] [dari]|total[nya] [dari]|soal|pertanyaan|perhitungan|matematika|ini|itu|berikut`,
       'jika|kalau|kalo|[apa]bila|misal[nya|kan]|bagaimana|gimana|cara|adalah|harga|yang [saya|kita] (dapat|peroleh)[kan]',
+      ...createDiscourseWords(),
+      'terus|trus|kl|klo|seandainya|andai|umpama[nya]|semisal|punya|ada|bawa|beli|habis|awal[nya]|asli[nya]|normal[nya]|seharga|dari',
+      GOODS,
+      'semuanya|jadinya|dapet',
     ],
     closings: [
       politeness,
       `${answer}|sama dengan|adalah|ialah|itu|[men]jadi[nya]|ada|akan|maka|dapat[nya]|menghasilkan|tinggal|total[nya]|jumlahnya|semuanya|harganya|-nya`,
       'terima kasih|makasih|please|hitung[kan|in]|bisa|kamu|ta[h]u [tidak|[e]nggak|ga[k]]',
+      ...createDiscourseWords(),
+      'dadi[ne]|jadine|dapet[nya]|kena[nya]|ketemu[nya]|keluar[nya]|harus|mesti|[di]bayar[nya]|[di]jual[nya]|harga|bersih[nya]|yang|duit|saya|aku|gue|[se|per |satu |tiap |setiap ]orang[nya]|masing-masing|(per|se|tiap) bulan[nya]',
     ],
     examples: [
       { category: 'basic', transcript: '12 kali 7', expression: '12×7' },

@@ -11,7 +11,12 @@ const DIGITS_FROM_TWO = {
   8: 'tám',
   9: 'chín',
 };
-const SPEAKER = '(tôi|mình|em|anh|chị|tớ|tao|tui|con|cháu)';
+const SPEAKER =
+  '(tôi|mình|em|anh|chị|tớ|tao|tui|con|cháu|mẹ|má|bố|ông|cô|chú|bác|dì|ngoại|nội|thầy)';
+const TAX =
+  '([tiền] (thuế [vat|giá trị gia tăng]|vat|tip|boa|lãi [suất]|lời|hoa hồng)|phí [dịch vụ|phục vụ])';
+const GOODS =
+  '(áo|quần|váy|giày|dép|túi|sách|vé|điện thoại|hàng|đồ|(hóa|hoá) đơn|bill|lương|vốn|bữa ăn|tiền [ăn|nhà|điện|hàng|phòng|xe])';
 
 /** In speech mươi is often dropped: hai mốt is 21, and ba bảy is 37. */
 function createShortTens(): FormsByValue {
@@ -40,7 +45,7 @@ function createNumbers(): NumberTable {
       100: 'trăm',
       1000: 'nghìn|ngàn|k',
       1e4: 'vạn',
-      1e6: 'triệu',
+      1e6: 'triệu|củ',
       1e9: 'tỷ|tỉ',
       1e12: '(nghìn|ngàn) (tỷ|tỉ)',
     },
@@ -82,8 +87,8 @@ function createTerms(): PatternsByFormula {
     a: [
       `tổng [số|cộng] ${of} {a:sum}`,
       `tích [số] ${of} {a:product}`,
-      '(thuế [vat]|vat) {a:percent}',
-      '{a:percent} (thuế [vat]|vat|tiền (tip|boa))',
+      `${TAX} {a:percent}`,
+      `{a:percent} ${TAX}`,
     ],
     '(a+b)÷2': `trung bình [cộng] ${of} {a} ${and} {b}`,
     'a÷2': '[một|phân] nửa {a:number}',
@@ -96,37 +101,56 @@ function createTerms(): PatternsByFormula {
 }
 
 function createCommands(): PatternsByFormula {
-  const increase = '(tăng [thêm|lên|giá])';
-  const decrease = '([được] (giảm [giá|đi|bớt|xuống bớt]|chiết khấu|khuyến (mãi|mại)))';
+  const increase =
+    '([được|mà|bị] tăng [thêm|lên|giá|lương] [thêm]|lên giá|(được|có|nhận|cho|mua) thêm)';
+  const decrease =
+    '([được|mà|đang|có] (giảm [giá|đi|bớt|xuống bớt]|chiết khấu|khuyến (mãi|mại)|sale [off]|hạ [giá]))';
+  const people = '(người|đứa|bạn|phần|tháng|nhà|suất)';
+  const split = '(chia [đều|ra|nhau|đều ra] [cho|làm|thành])';
+  const counter =
+    '(cái|chiếc|quyển|cuốn|ly|cốc|chai|hộp|gói|vé|phần|suất|tô|ký|kg|cân|lít|người|ngày|tháng)';
+  const change = '([phải|được] (thối|trả) lại|thối|[còn] (thừa|dư)|tiền (thừa|thối))';
   return {
     'a+b': [
       'cộng {a} (với|và|cho) {b} [lại]',
       '(cộng [thêm]|thêm) {b} (vào|cho) {a}',
-      `{a} ${increase} {b}`,
+      `{a} ${increase} {b:amount}`,
       'tăng {a} (thêm|lên [thêm]) {b:percent}',
-      'tăng {a} thêm {b}',
+      'tăng {a} thêm {b:amount}',
       'tăng {b:percent} (của|từ|trên|cho) {a}',
-      'tăng [thêm] {b}',
+      'tăng [thêm] {b:amount}',
+      '{a} (tính [cả|thêm]|gồm [cả]|bao gồm|kèm|cả|chịu|lấy) {b:percent}',
+      '{a:number} (với|và) {b:number} (là|bằng|thành|được) (bao nhiêu|mấy|nhiêu)',
     ],
     'a−b': [
       '(trừ|bớt|bỏ|lấy) [đi] {b} [ra] (từ|khỏi) {a}',
       '(trừ|bớt) [đi] {b} (trong|ở|vào) {a}',
       '(trừ|bớt|giảm) {a} (cho|đi|bớt) {b}',
-      `{a} ${decrease} {b}`,
+      `{a} ${decrease} {b:amount}`,
       `${decrease} {b:percent} (của|từ|trên|cho) {a}`,
-      `${decrease} {b}`,
+      `${decrease} {b:amount}`,
       '{a} (lớn|nhiều) hơn {b} [là] bao nhiêu',
+      '{a} [mà|rồi] (tiêu|xài|mua|chi|trả|ăn|mất|cho đi|lấy đi|bỏ [ra|đi]) [hết|mất|đi] {b:number}',
+      `[đưa|trả] {a:number} (mua [hết]|hết) {b:number} [thì] ${change}`,
+      `{b:number} (đưa|trả) {a:number} [thì] ${change}`,
+      `trừ ${decrease} {b:percent} (của|từ|trên|cho) {a}`,
     ],
     'a×b': [
       'nhân {a} (với|cho|và) {b}',
       'nhân {a} lên {b} lần',
       '{a} (nhân|tăng gấp) [lên] {b} lần',
+      `(mỗi|một|1) ${counter} [giá] {a:number} [thì|vậy] [mua] {b:number} ${counter}`,
+      `{a:number} (mỗi|một|1) ${counter} [thì|vậy] [mua] {b:number} ${counter}`,
+      `{b:number} ${counter} [${GOODS}] (mỗi|một) ${counter} [giá] {a:number}`,
     ],
     'a÷b': [
       'chia [đều] {a} (cho|với) {b} [người]',
       'chia [đều] {a} (thành|làm|ra [làm|thành]) {b} [phần] [bằng nhau]',
       '{a} chia [đều] (cho|thành|làm|ra) {b} (phần|người) [bằng nhau]',
       '{a} gấp (mấy|bao nhiêu) lần {b}',
+      `{a} [mà|đem] ${split} {b:number} ${people} [bằng nhau]`,
+      `{b:number} ${people} [ăn|đi ăn|uống] [hết] {a:number} [thì] (chia [đều|ra]|mỗi ${people})`,
+      `{a} (cho|trả góp) {b:number} ${people} [thì] mỗi ${people}`,
     ],
     a: [
       // A final không is ignored only in a question that opens with có, because it is also 0.
@@ -134,11 +158,24 @@ function createCommands(): PatternsByFormula {
       'cộng [các số] {a:sum} lại [với nhau]',
       '{a:sum} cộng (lại [với nhau]|với nhau)',
       '{a:product} nhân [lại] với nhau',
+      '{a:sum} (gộp [lại]|tổng [cộng]|tất cả [là]|cộng vào|cộng vô)',
     ],
     'a^b': 'nâng {a} lên (lũy|luỹ) thừa [bậc] {b}',
-    'a÷2': ['chia đôi {a}', '{a} (chia đôi|giảm [một] nửa)', 'chia đôi'],
+    'a÷2': ['chia đôi {a}', '{a} (chia (đôi|nửa) [ra]|cưa đôi)', 'chia đôi'],
     'a÷b×100': '{a} (là|bằng|chiếm) (bao nhiêu|mấy) (phần trăm|%) [của] {b}',
+    'a×(1+b)': `{a} ${increase} {b:fraction}`,
+    'a×(1−b)': `{a} ${decrease} {b:fraction}`,
   };
+}
+
+/** Returns the words that can stand before or after a calculation without changing it. */
+function createDiscourseWords(): string[] {
+  return [
+    'ờ|ừ|ừa|ơ|ủa|ồ|ôi|à|á|ấy|dạ|vâng|alo|này|nè|nì|hey|oke|okay|trời [ơi]|chà|thôi|thế|vậy|rồi|mà|thì|kiểu [như]|tức là|nghĩa là|rốt cuộc|tóm lại|thật ra|đúng|chính xác|hôm nay|lúc nãy|lại|luôn|liền|ngay|lẹ|mau|nhanh [lên|nhanh]|chút [xíu]|xíu|tổng [cộng]|tất cả',
+    // A bare bà is left out, because without diacritics it is the number ba.
+    `${SPEAKER}|bà (ơi|hỏi|nhờ)|(giúp|giùm|dùm|hộ|tính cho) bà|bạn|cậu|mày|mi|bé|cưng|sếp|bro|ông bạn|google|siri`,
+    'hen|hén|nghen|nghe|nhen|hè|hỉ|hông|hả|ha|ri|rứa|ni|nờ|vậy ta|dợ|dzậy|chứ|cơ|đi|cảm ơn|cám ơn|phiền|nhờ|khoan [đã]|đợi (chút|đã)|để|kiểm tra|check|nghĩ|quên|nói|bảo|chỉ|biết|hỏi',
+  ];
 }
 
 export function createVietnameseTable(): WordTable {
@@ -162,14 +199,19 @@ export function createVietnameseTable(): WordTable {
     connectors:
       'rồi|và|sau đó|tiếp [theo|tục]|xong|cuối cùng|tất cả|lại|[lấy] kết quả [đó]|được bao nhiêu',
     listJoiners: 'và|với',
-    articles: 'số|dương',
-    currencies: { '₫': 'đồng|đ|vnd', $: 'đô [la]', '€': 'euro' },
+    articles: 'số|dương|[mức] giá|số tiền',
+    currencies: { '₫': 'đồng|đ|vnd|vnđ|việt nam đồng', $: 'đô [la]', '€': 'euro' },
+    fillers: 'ờ|ừm|ờm|ừ',
     leadIns: [
       politeness,
       `${SPEAKER}|bạn|cậu|mày|ta|chúng ta|ơi|này|ê|ừm|à|ok|xin|chào|xin lỗi|máy tính|bây giờ|giờ|vậy|thế|thì|nhanh`,
       'hãy|có thể|có|muốn|cần|nhờ|đố|hỏi|biết [không]|nói|bảo|trả lời|tính [toán|nhẩm|ra]|tìm [ra]|giải|làm|thực hiện',
       `${answer} [của|cho]|phép (tính|toán|cộng|trừ|nhân|chia)|bài toán|câu hỏi|biểu thức|là|bao nhiêu [là]|đâu là|rằng`,
       'nếu [như]|[sau] khi|còn [lại]|được|sẽ|lấy|đem',
+      ...createDiscourseWords(),
+      `giả sử|ví dụ|đang|trong (túi|ví)|hết|ăn|mua|bán|giá [gốc|niêm yết|bán]|chiếc|món|đôi (giày|dép)|một (cái|chiếc) ${GOODS}`,
+      GOODS,
+      'bằng|ra|thành|nhiêu|(là|bằng) mấy',
     ],
     closings: [
       politeness,
@@ -179,6 +221,8 @@ export function createVietnameseTable(): WordTable {
       '(là|bằng|ra|được|thành|còn [lại]) mấy',
       'vậy|thế|ấy|đấy|đó|nhỉ|nhở|hử|hả|à|đây|ta|hở|bạn|ơi|cảm ơn|cám ơn|tính|[có] biết không',
       '(là|bằng) (bao nhiêu|mấy|gì) không',
+      ...createDiscourseWords(),
+      'nữa|cho bà|phải|trả|tốn|mất|bán|góp|đóng|chịu|nhận|giá|tiền|mới|lên|vào|vô|sau (thuế|giảm|khi giảm)|(mỗi|một) (người|đứa|bạn|phần|tháng|nhà)|bao nhiu|nhiu|bi nhiêu|bây nhiêu|chi|mấy (tiền|đồng)',
     ],
     examples: [
       { category: 'basic', transcript: '12 nhân 7', expression: '12×7' },
