@@ -66,6 +66,7 @@ export const ENGLISH_CASES: LanguageCases = {
       ['is 7 more than 3', null],
       ['40 cents times 3', null],
       ['50 dollars 20 percent', null],
+      ['6 tickets at 15 dollars each', '6×15'],
       ['ten five', null],
       ['the difference between 8% and 5%', null],
       ['quarter past 3', null],

@@ -7,6 +7,9 @@ export const SPANISH_CASES: LanguageCases = {
   spellers: { 'es-ES': toCardinalEs, 'es-MX': toCardinalMx },
   transcripts: {
     'es-ES': [
+      ['son 5 y 20', null],
+      ['cuánto son 5 y 20', '5+20'],
+      ['cuántos son 5 y 20', '5+20'],
       ['veintiún mil cuarenta y tres', '21043'],
       ['setecientas dieciséis', '716'],
       ['cuatro mil millones', '4000000000'],
@@ -57,7 +60,8 @@ export const SPANISH_CASES: LanguageCases = {
       ['suma 3 con 5 y 2', '3+5+2'],
       ['tengo 90 y gasto 34 cuánto me queda', '90−34'],
       ['somos 5 y la cuenta es de 135 cuánto paga cada uno', '135÷5'],
-      ['9 euros y 30', null],
+      ['9 euros y 30', '9.30'],
+      ['9 euros y 3', null],
       ['es 9 más que 4', null],
       ['47 entre 5 cuánto sobra', null],
       ['el 12 por ciento de', null],

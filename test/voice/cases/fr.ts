@@ -7,6 +7,7 @@ export const FRENCH_CASES: LanguageCases = {
   spellers: { 'fr-FR': toCardinalFr, 'fr-BE': toCardinalBe },
   transcripts: {
     'fr-FR': [
+      ['il est 5 et 20', null],
       ['soixante et onze', '71'],
       ['quatre-vingt-dix-sept', '97'],
       ['deux cent quatre-vingts mille six', '280006'],
@@ -59,7 +60,8 @@ export const FRENCH_CASES: LanguageCases = {
       ['on est 5 pour une addition de 135', '135÷5'],
       ['enlève 10 % de remise sur 70', '70−10%'],
       ['trois mille deux cents euros plus 5', '3200+5'],
-      ['9 euros et 30', null],
+      ['9 euros et 30', '9.30'],
+      ['9 euros et 3', null],
       ['47 divisé par 5 il reste combien', null],
     ],
     'fr-BE': [['septante-trois plus nonante et un', '73+91']],

@@ -6,6 +6,8 @@ export const ITALIAN_CASES: LanguageCases = {
   spellers: { 'it-IT': toCardinal },
   transcripts: {
     'it-IT': [
+      ['grazie mille', null],
+      ['quanto fa 2 euro e 60 per 8', '2.60×8'],
       ['ventunomilaquarantatré', '21043'],
       ['centottantotto', '188'],
       ['duecentuno', '201'],

@@ -6,6 +6,7 @@ export const DUTCH_CASES: LanguageCases = {
   spellers: { 'nl-NL': toCardinal },
   transcripts: {
     'nl-NL': [
+      ['een vraag', null],
       ['eenentwintigduizend drieënveertig', '21043'],
       ['achttienhonderdtwaalf', '1812'],
       ['honderd en een', '101'],

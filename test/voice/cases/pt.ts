@@ -6,6 +6,7 @@ export const PORTUGUESE_CASES: LanguageCases = {
   spellers: { 'pt-PT': toCardinal },
   transcripts: {
     'pt-BR': [
+      ['quanto é 7 reais e 50', '7.50'],
       ['cento e vinte e três mil e quatrocentos', '123400'],
       ['setecentas e dezesseis', '716'],
       ['quatro bilhões', '4000000000'],

@@ -6,6 +6,10 @@ export const ROMANIAN_CASES: LanguageCases = {
   spellers: { 'ro-RO': toCardinal },
   transcripts: {
     'ro-RO': [
+      ['spune-mi și mie', null],
+      ['e 5 fără 10', null],
+      ['cât e 50 fără 10', '50−10'],
+      ['cât e 5 și 20', '5+20'],
       ['două sute patruzeci și șase de mii nouăsprezece', '246019'],
       ['paișpe', '14'],
       ['douășcinci', '25'],

@@ -70,6 +70,7 @@ function createNumbers(): NumberTable {
     denominators: mergeForms(denominators, { 2: 'halb[e|es|en|er|em]|hälfte[n]' }),
     fractions: {
       '1/2': 'halb[e|es|en|er]|hälfte',
+      '3/4': 'eine dreiviertel',
       ...createUnitFractions(denominators),
     },
     currencySubunits: 'cent[s]|rappen',
@@ -108,6 +109,7 @@ function createTerms(): PatternsByFormula {
       `{a:percent} ${tax} (auf|bei) {b}`,
       '{a:fraction} (von|vom|aus|der|des) {b}',
       `{a:number} -fache[s|n] ${of} {b}`,
+      '{a:number} [stück] (zu [je]|für je|à) {b:number}',
       `produkt ${of} ${numbers} {a:expression} (und|mit) {b}`,
     ],
     'a÷1000×b': '{a} promille von {b}',
@@ -182,6 +184,7 @@ function createCommands(): PatternsByFormula {
       `[${it}] um {b:amount} ${final(increase)}`,
       `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b:amount}`,
       '{a:number} und {b:number}',
+      `zu {a} ${add} {b}`,
       `[ich|wir] (bekomm(e|en)|krieg[e|en]|verdien(e|en)) noch {b:number} [dazu]`,
       `[es] komm(t|en) [noch] {b:amount} ${onto}`,
       '{a} (steigt|wächst) um {b:amount}',
@@ -200,6 +203,13 @@ function createCommands(): PatternsByFormula {
       `von {a} [noch] {b} ${subtracted}`,
       `[davon] [noch] {b} [davon] ${subtracted}`,
       '{b} abgezogen von {a}',
+      `von {a} ${pull} {b} (ab|weg)`,
+      `von {a} ${subtract} {b}`,
+
+      `{b:percent} (rabatt|nachlass|skonto) von {a} ${subtracted}`,
+      `${pull} {b:percent} (rabatt|nachlass|skonto) von {a} (ab|weg|runter)`,
+      '(fehlt|fehlen) [mir|uns] [noch] von {b} (bis [zu]|auf|zu) {a}',
+      'um wieviel ist {a} (größer|mehr) als {b}',
       '[ich|wir|du|man] (geb[e|en]|gib[s]t) [davon] {b:number} [davon] (aus|ab|weg)',
       '[hab[e]] [davon] {b:number} [davon] (ausgegeben|ausgebe|ausgib[s]t|bezahlt|verloren)',
       '[ich|wir] [be]zahl(e|en) [davon] {b:number}',
@@ -278,7 +288,11 @@ function createCommands(): PatternsByFormula {
       `{a} ${final('verdreifach')}`,
     ],
     'a×4': [`${conjugate('vervierfach')} {a}`, `{a} ${final('vervierfach')}`],
-    '?': '(ist|sind) {a} (mehr|weniger) als {b}',
+    '?': [
+      // A second number outside 10 to 99 may be subunits or a second amount.
+      '{a:number} (euro|€|franken) und {b:number}',
+      '(ist|sind) {a} (mehr|weniger) als {b}',
+    ],
     'a÷b×100': 'wieviel prozent (sind|ist) {a} von {b}|wieviel prozent von {b} (sind|ist) {a}',
   };
 }
@@ -288,7 +302,7 @@ function createConversationWords(): string[] {
   return [
     // Interjections, modal particles and greetings
     'hey|hej|he|ey|hi|hallo|moin|servus|grüezi|grüß (dich|gott)|guten (morgen|tag|abend)|ok[ay]|oh|ach [so]|ah|oje|tja|na [ja|gut]|ja|jo|gut|also|so|geh|komm|los|gell|ne|oder|eh',
-    'jetzt|nun|dann|da|hier|nur|schon|wohl|bloß|grad|gerade|gleich|sofort|fix|rasch|flott|geschwind|vielleicht|eventuell|übrigens|überhaupt|nochmal[s]|noch [einmal]|einmal|wieder',
+    'jetzt|nun|dann|da|hier|nur|schon|wohl|bloß|grad|gerade|gleich|sofort|fix|rasch|flott|geschwind|vielleicht|zufällig|gefälligst|endlich|wirklich|letztlich|schätzungsweise|eventuell|übrigens|überhaupt|nochmal[s]|noch [einmal]|einmal|wieder',
     'mal (eben|kurz|schnell|bitte|ganz kurz)|ganz|genau|exakt|ungefähr|etwa|circa|so ungefähr|moment [mal]|warte [mal]|wart [mal]|(hör|schau|guck|sag) mal|pass auf|mensch|mist',
     // Politeness and terms of address
     'danke [schön|dir|ihnen|sehr]|vielen dank|merci|bitteschön|bittschön|entschuldig(ung|e)|sorry|verzeihung|gern[e]|sei so (lieb|gut|nett)|freundlicherweise',

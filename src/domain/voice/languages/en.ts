@@ -128,6 +128,7 @@ function createTerms(): PatternsByFormula {
     'a×b': [
       '{a:percent} [of|out of] {b}',
       '{a:fraction} of {b}',
+      '{a:number} [items|tickets|of them] (at|for|costing) {b:number} (each|apiece|a pop)',
       '{a:number} {b:number} -[e]s',
       '{a:percent} (tip|tax|vat|gst|interest|commission) (on|of|for) {b}',
       `(product|multiplication) of ${numbers} {a} (and|with|by) {b}`,
@@ -167,7 +168,8 @@ function createTerms(): PatternsByFormula {
 }
 
 function createCommands(): PatternsByFormula {
-  const it = '(it|that|this|them|[the|that] (result|answer|total|sum))';
+  const it =
+    '((it|that|this|them) [all]|all of (it|that)|everything|the (lot|whole thing)|[the|that] (result|answer|total|sum))';
   const add = '(add[ing]|sum[ming]|total|combin(e|ing))';
   const subtract =
     '(subtract[ing]|deduct[ing]|remov(e|ing)|tak(e|ing) [away|off|out]|knock [off]|minus)';
@@ -216,6 +218,8 @@ function createCommands(): PatternsByFormula {
       'mark {a} down [by] {b:amount}',
       'how much (more|bigger|larger|greater) is {a} than {b}',
       'how much (less|smaller) is {b} than {a}',
+      'how (much|many|far) [more] [is it] from {b} to {a}',
+      '(do|must|should) (i|you|we) [need to|have to] add to {b} to (get|make|reach) [to] {a}',
       `${decrease} [${it}] by {b:amount}`,
       '{a} (decreased|reduced|discounted|lowered|marked down) by {b:amount}',
       '{b} [is] (subtracted|deducted|taken [away]) from {a}',
@@ -283,7 +287,11 @@ function createCommands(): PatternsByFormula {
     ],
     'a×2': `(double|twice) [${it}]`,
     'a×3': `(triple|treble) [${it}]`,
-    '?': '(is|are) {a} (more|greater|less|fewer) than {b}',
+    '?': [
+      // A second number outside 10 to 99 may be subunits or a second amount.
+      '{a:number} (dollar[s]|buck[s]|euro[s]) and {b:number}',
+      '(is|are) {a} (more|greater|less|fewer) than {b}',
+    ],
     'a÷b×100': [
       '{a} is what percent[age] of {b}',
       '{a} as a percent[age] of {b}',
@@ -348,7 +356,7 @@ export function createEnglishTable(region: string): WordTable {
       add: 'plus|add|added (to|with)',
       subtract: 'minus|less|subtract[ed by]|take away',
       multiply: [
-        'time[s] [by]|multipl(y|ied) [by|with]|(lots|groups|sets) of',
+        'time[s|sed] [by]|multipl(y|ied) [by|with]|(lots|groups|sets) of',
         // In Indian English "3 into 4" is a product; elsewhere it is 4÷3, so it is refused.
         ...(region === 'IN' ? ['into'] : []),
       ],

@@ -348,13 +348,16 @@ function createMoneyCommands(): PatternsByFormula {
       `(${apply}|haz[me][le]) un[a] ${DISCOUNT} ${OF} {b:percent} (a|al|sobre|en) {a}`,
     ],
     '?': [
-      // The second number may be cents or a second amount.
+      // A second number outside 10 to 99 may be subunits or a second amount.
       '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number}',
+      // A clock time.
+      'son {a:number} y {b:number}',
       // The operator may apply to the second amount or to the sum.
       '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number} (euro[s]|€|dólar[es]|peso[s]) (por|x|*|entre|/) {c}',
       '{a:number} (euro[s]|dólar[es]|peso[s]) con {b:number} (euro[s]|dólar[es]|peso[s]) (por|x|*|entre|/) {c}',
     ],
     'a+b': [
+      'cuánto[s] son {a:number} y {b:number}',
       '{a:number} (euro[s]|€|dólar[es]|peso[s]) y {b:number} (euro[s]|€|dólar[es]|peso[s])',
       `${have} {a} ${subject} ${receive} [otros] {b} [más]`,
       `{a} [y|si] (dejo|dejamos|dejando) {b:percent} de propina ${total}`,

@@ -357,8 +357,10 @@ function createMoneyCommands(): PatternsByFormula {
       '{a} [qui] (baisse|diminue) de {b:amount}',
     ],
     '?': [
-      // The second number may be cents or a second amount.
+      // A second number outside 10 to 99 may be subunits or a second amount.
       '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number}',
+      // A clock time.
+      'il est {a:number} (et|moins) {b:number}',
       // The operator may apply to the second amount or to the sum.
       '{a:number} (euro[s]|€|dollar[s]|franc[s]) et {b:number} (euro[s]|€|dollar[s]|franc[s]) (fois|x|*|divisé par|sur|/) {c}',
     ],

@@ -305,6 +305,7 @@ function createMoneyCommands(): PatternsByFormula {
   const apply = '(pun[e|em|eți|i]|pui|bag[ă]|aplic[ă|ăm])';
   return {
     'a−b': [
+      'cât (e|este) {a:number} fără {b:number}',
       `${have} {a} ${subject} ${spend} {b}`,
       `din {a} [dacă] ${spend} {b}`,
       `${spend} {b:number} din {a:number}`,
@@ -321,6 +322,8 @@ function createMoneyCommands(): PatternsByFormula {
       '{a} [se] (ieftinește|ieftinit|reduce) cu {b:amount}',
     ],
     '?': [
+      // A clock time.
+      '(e|este) {a:number} (fără|și) {b:number}',
       // The operator may apply to the second amount or to the sum.
       '{a:number} ([de] (lei|leu)) și {b:number} ([de] (lei|leu)) (ori|x|*|împărțit la|/) {c}',
     ],

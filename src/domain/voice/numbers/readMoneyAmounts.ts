@@ -20,14 +20,17 @@ export function readMoneyAmounts(
     const expression = createAtom(`${subunits / SUBUNITS_PER_UNIT}.${fraction}`);
     if (lattice.isBoundary(end)) amounts.push({ expression, kind: 'money', end, cost });
   };
-  const addSubunits = (units: bigint, subunitStart: number, needsName: boolean): void => {
+  const addSubunits = (units: bigint, subunitStart: number, unnamedCost: number): void => {
     for (const { value, end } of cardinals.readIntegers(subunitStart)) {
       if (value >= SUBUNITS_PER_UNIT) continue;
       const total = units * SUBUNITS_PER_UNIT + value;
       for (const name of cardinals.findWords(end, 'currencySubunit'))
         addAmount(total, name.end, COSTS.number);
-      if (!needsName && value >= MIN_UNNAMED_SUBUNITS)
-        addAmount(total, end, COSTS.number + COSTS.doubtfulDecimal);
+      const isSecondAmount = lattice
+        .getTokens(end)
+        .some(({ entry }) => entry.currency !== undefined);
+      if (value >= MIN_UNNAMED_SUBUNITS && !isSecondAmount)
+        addAmount(total, end, COSTS.number + unnamedCost);
     }
   };
 
@@ -36,9 +39,9 @@ export function readMoneyAmounts(
       addAmount(value, name.end, COSTS.number);
     for (const currency of lattice.getTokens(end)) {
       if (currency.entry.currency === undefined) continue;
-      addSubunits(value, currency.end, false);
+      addSubunits(value, currency.end, COSTS.doubtfulDecimal);
       for (const joiner of cardinals.findWords(currency.end, 'mixedNumberJoiner'))
-        addSubunits(value, joiner.end, true);
+        addSubunits(value, joiner.end, COSTS.linkedNumber);
     }
   }
   return amounts;

@@ -2,7 +2,7 @@ import type { Grammar } from '../grammar';
 import type { TokenLattice } from '../lexicon/tokenize';
 import { COSTS, CandidateSet } from './candidates';
 import type { Candidate } from './candidates';
-import { LAST_RESULT, PRECEDENCE, closeChain, createAtom } from './expression';
+import { LAST_RESULT, PRECEDENCE, UNDECIDED, closeChain, createAtom } from './expression';
 import { OperandParser } from './operandParser';
 import type { PatternMatch } from './operandParser';
 import { PhraseMatcher } from './phraseMatcher';
@@ -25,7 +25,16 @@ type StateKind =
 
 type State = Candidate<StateKind>;
 
+// "Subtract 3% discount from 200" is never the last result minus the discounted price.
+const CONTINUATION_BY_PRICE = /^_[+−]\([\d.]+[+−][\d.]+%\)$/;
 const LAST_RESULT_ATOM = createAtom(LAST_RESULT);
+// A transcript of lead-ins and closings only ("grazie mille") is refused, unless it is one number.
+const SMALL_TALK: Candidate<'reading'> = {
+  expression: createAtom(UNDECIDED),
+  kind: 'reading',
+  end: 0,
+  cost: COSTS.number + COSTS.phrase - 1,
+};
 
 function isLastResult({ kind }: State): boolean {
   return kind === 'lastResult' || kind === 'namedResult';
@@ -56,6 +65,7 @@ class CalculationParser {
         const cost = state.cost + this.matcher.getClosingCost(index);
         const isFinal =
           state.kind === 'open' || state.kind === 'openSum' || state.kind === 'closed';
+        if (state.kind === 'leadIn' && cost < Infinity) readings.add(SMALL_TALK);
         if (isFinal && cost < Infinity) readings.add({ ...state, kind: 'reading', end: 0, cost });
       }
     }
@@ -73,6 +83,7 @@ class CalculationParser {
   private addState({ expression, end, cost }: Candidate<string>, kind: StateKind): void {
     const { text } = expression;
     if (text.includes(LAST_RESULT) && !/^_[+−×÷^]/.test(text)) return;
+    if (CONTINUATION_BY_PRICE.test(text)) return;
     this.states.add({ expression, kind, end, cost });
   }
 
