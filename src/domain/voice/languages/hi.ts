@@ -235,7 +235,7 @@ function createTerms(): PatternsByFormula {
       `{a} ${OF} {b:fraction} [${part}]`,
       `{a} ${OF} {b:number} -${TIMES}`,
       `{a} (${upon}|${OF}) {b:percent} [${OF}|के हिसाब से|की दर से] ${TAX}`,
-      `{a} ${upon} {b:percent} [${OF}] (छूट|डिस्काउंट) कितनी`,
+      `{a} ${upon} {b:percent} [${OF}] (छूट कितनी|डिस्काउंट कितना (है|हुआ|मिला|मिलेगा|बना))`,
       `{a} ${upon} {b:percent} [${OF}] (छूट|डिस्काउंट) ${after} [तो] (कितनी (छूट|बचत)|(छूट|बचत) कितनी|कितना डिस्काउंट)`,
       '{a:percent} (ऑफ़|of) {b}',
       '{a:fraction} (ऑफ़|of) {b}',

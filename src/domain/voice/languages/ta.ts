@@ -122,7 +122,12 @@ function createNumbers(): NumberTable {
     decimalPoints: 'புள்ளி|பாயிண்ட்|பாயின்ட்|தசம்',
     negativeSigns: 'மைனஸ்|கழித்தல்|எதிர்மறை|எதிர்ம|நெகட்டிவ்|சய',
     ordinalSuffixes: '(ஆ|ா)(வது|ம்)|வது',
-    fractions: { '1/2': `அரை${DOUBLING}|பாதி`, '1/4': 'கால்', '3/4': 'முக்கால்', '1/8': 'அரைக்கால்' },
+    fractions: {
+      '1/2': `அரை${DOUBLING}|பாதி`,
+      '1/4': 'கால[்]',
+      '3/4': 'முக்கால[்]',
+      '1/8': 'அரைக்கால்',
+    },
     numeratorLinks: 'பை',
     currencySubunits: 'பைசா|காசு',
     // Attached to the stem: இரண்டரை, ஒன்றேகால்.

@@ -125,7 +125,8 @@ function createCommands(): PatternsByFormula {
     'a−b': [
       '(trừ|bớt|bỏ|lấy) [đi] {b} [ra] (từ|khỏi) {a}',
       '(trừ|bớt) [đi] {b} (trong|ở|vào) {a}',
-      '(trừ|bớt|giảm) {a} (cho|đi|bớt) {b}',
+      'trừ {a} cho {b}',
+      '(trừ|bớt|giảm) {a} (đi|bớt) {b}',
       `{a} ${decrease} {b:amount}`,
       `${decrease} {b:percent} (của|từ|trên|cho) {a}`,
       `${decrease} {b:amount}`,

@@ -206,7 +206,7 @@ function createCommands(): PatternsByFormula {
       '{a} (打|有) {b:percent} off',
     ],
     'a×b': [
-      '{a} (扩大|放大)[到|为] {b} 倍',
+      '{a} (扩大|放大)[到|为] [原来的] {b} 倍',
       '{a} (乘[以|上]|翻) {b} 倍',
       '{a:number} 个 {b:number} [相加|加起来|的和]',
       `(一|每)${counter} [${GOODS}] {a:number} [我][买|要][了] {b:number} ${counter}`,
@@ -214,6 +214,7 @@ function createCommands(): PatternsByFormula {
       `单价 {a:number} [买|数量] {b:number} [${counter}]`,
       `[买][了] {b:number} ${counter} [${GOODS}] (每${counter}|一${counter}|单价) {a:number}`,
       `{a} (按|收|抽) {b:percent} [算|收|交] [的] ${TAX} (是|有|要) 多少`,
+      '{a} 缩小(到|为) [原来的] {b:fraction}',
     ],
     'a÷b': [
       `{a} ${share} {b} [[等]份|[个]人|组]`,
@@ -228,6 +229,7 @@ function createCommands(): PatternsByFormula {
       `{a} (分[给|成]|除以|除) {b:number} (${people}|份)`,
       `{b:number} ${people} [一共|总共|一起] [吃[饭][花]|花|消费|用|分|平分|平摊|aa][了] {a:number} (${split}|[平均]每[个]人|一[个]人|人均)`,
       `{b:number} ${people} (${split}|分) {a:number}`,
+      '{a} 缩小[到|为] {b:number} 倍',
     ],
     'a+(b×10)%': `{a} (${increase}|加[上]) {b:number} 成`,
     'a−(b×10)%': `{a} (${decrease}|减[去|掉]) {b:number} 成`,
