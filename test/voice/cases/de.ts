@@ -52,6 +52,7 @@ export const GERMAN_CASES: LanguageCases = {
       ['eine Dreiviertelmillion', '750000'],
       ['eindreiviertel', '1.75'],
       ['2 % Rabatt von 900 abziehen', '900−2%'],
+      ['5 Euro und 3 Euro', '5+3'],
       ['halb drei', null],
       ['Viertel nach acht', null],
       ['zwanzig fünf', null],

@@ -67,6 +67,7 @@ export const ENGLISH_CASES: LanguageCases = {
       ['40 cents times 3', null],
       ['50 dollars 20 percent', null],
       ['6 tickets at 15 dollars each', '6×15'],
+      ['what is 5 dollars and 3 dollars', '5+3'],
       ['ten five', null],
       ['the difference between 8% and 5%', null],
       ['quarter past 3', null],

@@ -184,6 +184,7 @@ function createCommands(): PatternsByFormula {
       `[${it}] um {b:amount} ${final(increase)}`,
       `{a} (erhöht|vermehrt|gesteigert|vergrößert) um {b:amount}`,
       '{a:number} und {b:number}',
+      '{a:number} (euro|€|franken) und {b:number} (euro|€|franken)',
       `zu {a} ${add} {b}`,
       `[ich|wir] (bekomm(e|en)|krieg[e|en]|verdien(e|en)) noch {b:number} [dazu]`,
       `[es] komm(t|en) [noch] {b:amount} ${onto}`,
@@ -289,6 +290,8 @@ function createCommands(): PatternsByFormula {
     ],
     'a×4': [`${conjugate('vervierfach')} {a}`, `{a} ${final('vervierfach')}`],
     '?': [
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (euro|€|franken) und {b:number} (euro|€|franken) (mal|x|*|[geteilt] durch|/) {c}',
       // A second number outside 10 to 99 may be subunits or a second amount.
       '{a:number} (euro|€|franken) und {b:number}',
       '(ist|sind) {a} (mehr|weniger) als {b}',

@@ -189,6 +189,7 @@ function createCommands(): PatternsByFormula {
       'add[ing] [on] [a] {b} [tip|tax|vat|gst] (to|on|onto|on top of) {a}',
       `add[ing] [on|in] [another] {b} [more|tip|tax|vat|gst] [(to|on) ${it}|on [top]]`,
       'to {a} add {b}',
+      '{a:number} (dollar[s]|buck[s]|euro[s]) and {b:number} (dollar[s]|buck[s]|euro[s])',
       'tack [on] {b} [on] (to|onto) {a}',
       `${increase} {a} by {b:amount}`,
       'mark {a} up [by] {b:amount}',
@@ -288,6 +289,8 @@ function createCommands(): PatternsByFormula {
     'a×2': `(double|twice) [${it}]`,
     'a×3': `(triple|treble) [${it}]`,
     '?': [
+      // The operator may apply to the second amount or to the sum.
+      '{a:number} (dollar[s]|buck[s]|euro[s]) and {b:number} (dollar[s]|buck[s]|euro[s]) (times|x|*|divided by|over|/) {c}',
       // A second number outside 10 to 99 may be subunits or a second amount.
       '{a:number} (dollar[s]|buck[s]|euro[s]) and {b:number}',
       '(is|are) {a} (more|greater|less|fewer) than {b}',
