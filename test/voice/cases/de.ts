@@ -49,6 +49,7 @@ export const GERMAN_CASES: LanguageCases = {
       ['ich habe 90 Euro und gebe 35 aus was bleibt übrig', '90−35'],
       ['17 durch 5 was bleibt übrig', null],
       ['ist 7 mehr als 3', null],
+      ['kurz mal 6 plus 8', '6+8'],
       ['eine Dreiviertelmillion', '750000'],
       ['eindreiviertel', '1.75'],
       ['2 % Rabatt von 900 abziehen', '900−2%'],

@@ -306,7 +306,7 @@ function createConversationWords(): string[] {
     // Interjections, modal particles and greetings
     'hey|hej|he|ey|hi|hallo|moin|servus|grüezi|grüß (dich|gott)|guten (morgen|tag|abend)|ok[ay]|oh|ach [so]|ah|oje|tja|na [ja|gut]|ja|jo|gut|also|so|geh|komm|los|gell|ne|oder|eh',
     'jetzt|nun|dann|da|hier|nur|schon|wohl|bloß|grad|gerade|gleich|sofort|fix|rasch|flott|geschwind|vielleicht|zufällig|gefälligst|endlich|wirklich|letztlich|schätzungsweise|eventuell|übrigens|überhaupt|nochmal[s]|noch [einmal]|einmal|wieder',
-    'mal (eben|kurz|schnell|bitte|ganz kurz)|ganz|genau|exakt|ungefähr|etwa|circa|so ungefähr|moment [mal]|warte [mal]|wart [mal]|(hör|schau|guck|sag) mal|pass auf|mensch|mist',
+    'mal (eben|kurz|schnell|bitte|ganz kurz)|(eben|kurz|schnell|rasch|fix|grad|gerade|doch) mal|ganz|genau|exakt|ungefähr|etwa|circa|so ungefähr|moment [mal]|warte [mal]|wart [mal]|(hör|schau|guck|sag) mal|pass auf|mensch|mist',
     // Politeness and terms of address
     'danke [schön|dir|ihnen|sehr]|vielen dank|merci|bitteschön|bittschön|entschuldig(ung|e)|sorry|verzeihung|gern[e]|sei so (lieb|gut|nett)|freundlicherweise',
     'alter|digga|digger|bruder|junge|kumpel|schatz[i]|mein (lieber|freund|junge|kind)|leute|oida|chef|rechner|taschenrechner|sayquals|siri|google|alexa|computer|handy',
