@@ -16,6 +16,8 @@ export interface Toast {
 interface ToastActions {
   /** Replaces the visible toast; a function receives the toast that it replaces. */
   readonly showToast: (toast: Toast | ((visibleToast: Toast | null) => Toast)) => void;
+  /** Shows why an action was refused or failed. */
+  readonly showError: (message: string) => void;
   readonly hideToast: () => void;
   /** Hides the visible toast if it offers Undo. */
   readonly withdrawUndo: () => void;
@@ -53,6 +55,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const actions = useMemo<ToastActions>(
     () => ({
       showToast: setToast,
+      showError: (message) => setToast({ message, icon: 'alert-circle', placement: 'top' }),
       hideToast: () => setToast(null),
       withdrawUndo: () => setToast((visibleToast) => (visibleToast?.onUndo ? null : visibleToast)),
     }),

@@ -8,7 +8,7 @@ import { useSetting } from './useStoredState';
 
 export function useCopyResult(): (decimal: string) => Promise<void> {
   const { t } = useTranslation();
-  const { showToast } = useToastActions();
+  const { showToast, showError } = useToastActions();
   const playHaptic = useHaptics();
   const decimalSeparator = useSetting('decimalSeparator');
 
@@ -18,7 +18,7 @@ export function useCopyResult(): (decimal: string) => Promise<void> {
       await setStringAsync(formatForClipboard(decimal, decimalSeparator));
       showToast({ message: t('calculator.copied'), icon: 'checkmark-circle', placement: 'top' });
     } catch {
-      showToast({ message: t('calculator.copyFailed'), icon: 'alert-circle', placement: 'top' });
+      showError(t('calculator.copyFailed'));
     }
   };
 }

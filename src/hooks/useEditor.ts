@@ -31,7 +31,7 @@ export function useEditor(): Editor {
   const { t } = useTranslation();
   const { createId } = useServices();
   const { screens, settings, history } = useStores();
-  const { showToast, withdrawUndo } = useToastActions();
+  const { showToast, showError, withdrawUndo } = useToastActions();
 
   return useMemo(() => {
     function getScreen(): EditScreen {
@@ -45,7 +45,7 @@ export function useEditor(): Editor {
     function applyEdit(result: EditResult): boolean {
       if (result === null) {
         const message = t('calculator.expressionTooLong', { max: MAX_EXPRESSION_LENGTH });
-        showToast({ message, icon: 'alert-circle', placement: 'top' });
+        showError(message);
         return false;
       }
       const screen = getScreen();
@@ -90,5 +90,5 @@ export function useEditor(): Editor {
     }
 
     return { getScreen, applyEdit, replaceText, evaluateField, saveToHistory };
-  }, [t, createId, screens, settings, history, showToast, withdrawUndo]);
+  }, [t, createId, screens, settings, history, showToast, showError, withdrawUndo]);
 }

@@ -21,7 +21,7 @@ export function MemoryCellsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { memory } = useStores();
-  const { showToast } = useToastActions();
+  const { showError } = useToastActions();
   const { formatCellValue } = useCellText();
   const cells = useMemoryCells();
   const scrollRef = useRef<ScrollView>(null);
@@ -33,17 +33,13 @@ export function MemoryCellsScreen(): ReactNode {
     previousCellCount.current = cells.length;
   }
 
-  function showRefusal(message: string): void {
-    showToast({ message, icon: 'alert-circle', placement: 'top' });
-  }
-
   function addCell(): void {
-    if (isFull) showRefusal(t('memory.limitReached', { max: MAX_CELL_COUNT }));
+    if (isFull) showError(t('memory.limitReached', { max: MAX_CELL_COUNT }));
     else navigation.navigate('CellName', { cellId: null });
   }
 
   function deleteCell(cell: MemoryCell): void {
-    if (cells.length === 1) showRefusal(t('memory.lastCell'));
+    if (cells.length === 1) showError(t('memory.lastCell'));
     else if (cell.value === '0') memory.dispatch({ type: 'delete', id: cell.id });
     else
       navigation.navigate('DeleteCell', {

@@ -34,7 +34,7 @@ const VOICE_INPUT_SETTINGS_ACTION = 'android.settings.VOICE_INPUT_SETTINGS';
 
 export function VoiceErrorSheet({ route }: VoiceErrorSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToastActions();
+  const { showError } = useToastActions();
   const reportFailure = useReportVoiceFailure();
   const { replaceRoute } = useRouteActions();
   const { nativeName } = getVoiceLanguage(useSetting('voiceLanguage'));
@@ -54,11 +54,7 @@ export function VoiceErrorSheet({ route }: VoiceErrorSheetProps): ReactNode {
     try {
       await openPage();
     } catch {
-      showToast({
-        message: t('voiceError.settingsUnavailable'),
-        icon: 'alert-circle',
-        placement: 'top',
-      });
+      showError(t('voiceError.settingsUnavailable'));
     }
   }
 

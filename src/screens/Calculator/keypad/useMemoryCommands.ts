@@ -28,7 +28,7 @@ export function useMemoryCommands(
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const { memory } = useStores();
-  const { showToast, withdrawUndo } = useToastActions();
+  const { showToast, showError, withdrawUndo } = useToastActions();
   const { describeEvaluation } = useResultText();
   const { describeCell } = useCellText();
   const editor = useEditor();
@@ -53,11 +53,7 @@ export function useMemoryCommands(
         ? calculateCellValue(cell.value, operator, precise.decimal)
         : precise;
     if (total.status !== 'value') {
-      return showToast({
-        message: describeEvaluation(total),
-        icon: 'alert-circle',
-        placement: 'top',
-      });
+      return showError(describeEvaluation(total));
     }
     // Undoing an earlier MC would now overwrite this total.
     withdrawUndo();

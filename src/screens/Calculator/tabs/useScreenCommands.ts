@@ -23,15 +23,11 @@ export function useScreenCommands(): ScreenCommands {
   const navigation = useNavigation();
   const { createId } = useServices();
   const { screens, settings } = useStores();
-  const { showToast } = useToastActions();
+  const { showError } = useToastActions();
   const { getScreen } = useEditor();
   const playHaptic = useHaptics();
 
   return useMemo(() => {
-    function showRefusal(message: string): void {
-      showToast({ message, icon: 'alert-circle', placement: 'top' });
-    }
-
     function activateScreen(id: string): void {
       playHaptic('key');
       settings.dispatch({ type: 'update', changes: { activeScreenId: id } });
@@ -44,7 +40,7 @@ export function useScreenCommands(): ScreenCommands {
 
     function addScreen(): void {
       if (screens.getState().length >= MAX_SCREEN_COUNT) {
-        return showRefusal(t('screens.limitReached', { max: MAX_SCREEN_COUNT }));
+        return showError(t('screens.limitReached', { max: MAX_SCREEN_COUNT }));
       }
       const id = createId();
       screens.dispatch({ type: 'add', id, timestamp: new Date().toISOString() });
@@ -52,7 +48,7 @@ export function useScreenCommands(): ScreenCommands {
     }
 
     function confirmDeletion(id: string): void {
-      if (screens.getState().length === 1) return showRefusal(t('screens.lastScreen'));
+      if (screens.getState().length === 1) return showError(t('screens.lastScreen'));
       const screen = screens.getState().find((candidate) => candidate.id === id);
       if (screen)
         navigation.navigate('DeleteScreen', { screenId: id, label: getScreenLabel(screen) });
@@ -65,5 +61,5 @@ export function useScreenCommands(): ScreenCommands {
     }
 
     return { activateScreen, activateAdjacentScreen, addScreen, confirmDeletion, deleteScreen };
-  }, [t, navigation, createId, screens, settings, showToast, getScreen, playHaptic]);
+  }, [t, navigation, createId, screens, settings, showError, getScreen, playHaptic]);
 }
