@@ -14,6 +14,7 @@ test.each([
   ['replaces a dangling operator with its own', '5+|', '×4', '5×4|'],
   ['is a negative operand after another operator', '5×|', '−3', '5×(−3)|'],
   ['stays one operand after a division sign', '100÷|', '1÷2', '100÷(1÷2)|'],
+  ['stays one operand before a product', '5+|×2', '1+2', '5+(1+2)|×2'],
   ['stays one operand after a minus', '10−|', '4+6', '10−(4+6)|'],
   ['stays one operand when it is negative', '8^|', '−1÷3', '8^(−1÷3)|'],
   ['stays a percentage of the running total', '200−|', '10%', '200−10%|'],

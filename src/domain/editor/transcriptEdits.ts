@@ -27,9 +27,9 @@ function getWholeFieldOperand(state: EditorState, operator: string): string {
   return hasLowestPrecedence ? state.expression : parenthesizeExpression(state.expression);
 }
 
-/** After "+" or "(" the expression keeps its value without parentheses of its own. */
+/** As a whole term of a sum, the expression keeps its value without parentheses of its own. */
 function insertSpokenOperand(text: TextAroundSelection, expression: string): EditorState {
-  const staysBare = /(^|[+(])$/.test(text.before);
+  const staysBare = /(^|[+(])$/.test(text.before) && /^($|[+−)])/.test(text.after);
   return joinOperand(text, staysBare ? expression : groupOperand(expression));
 }
 
