@@ -15,8 +15,8 @@ interface PartialTranscriptProps {
   readonly locale: string;
 }
 
-const MAX_TRANSCRIPT_LENGTH = 44;
-const MAX_EXPRESSION_LENGTH = 22;
+const MAX_VISIBLE_TRANSCRIPT_LENGTH = 44;
+const MAX_VISIBLE_EXPRESSION_LENGTH = 22;
 
 /** Keeps the end of `text`, which is what the speaker said last. */
 function truncateStart(text: string, maxLength: number): string {
@@ -37,7 +37,7 @@ export function PartialTranscript({ transcript, locale }: PartialTranscriptProps
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         isCentered
       >
-        {isEmpty ? t('voice.prompt') : truncateStart(transcript, MAX_TRANSCRIPT_LENGTH)}
+        {isEmpty ? t('voice.prompt') : truncateStart(transcript, MAX_VISIBLE_TRANSCRIPT_LENGTH)}
       </Text>
       {expression !== '' && (
         <Text
@@ -47,7 +47,10 @@ export function PartialTranscript({ transcript, locale }: PartialTranscriptProps
           isCentered
           style={[LEFT_TO_RIGHT, styles.expression]}
         >
-          {truncateStart(formatExpression(expression, decimalSeparator), MAX_EXPRESSION_LENGTH)}
+          {truncateStart(
+            formatExpression(expression, decimalSeparator),
+            MAX_VISIBLE_EXPRESSION_LENGTH,
+          )}
         </Text>
       )}
     </View>

@@ -6,7 +6,8 @@ import { Sheet } from '../../components/Sheet';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { LEFT_TO_RIGHT } from '../../constants/direction';
-import { RADIUS, SPACING } from '../../constants/spacing';
+import { createPanelStyle } from '../../constants/panelStyle';
+import { SPACING } from '../../constants/spacing';
 import { NUMERAL_STYLE } from '../../constants/typography';
 import { formatExpression } from '../../domain/editor';
 import { getVoiceExamples, getVoiceLanguage } from '../../domain/voice';
@@ -61,10 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
+    ...createPanelStyle(colors),
   },
   example: { alignSelf: 'stretch', alignItems: 'flex-start' },
   transcript: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { createPanelStyle } from '../../constants/panelStyle';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/spacing';
 import { NUMERAL_STYLE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -9,10 +10,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
+    ...createPanelStyle(colors),
   },
   numerals: { ...NUMERAL_STYLE, textAlign: 'right' },
   stepper: { flexDirection: 'row', alignItems: 'center' },

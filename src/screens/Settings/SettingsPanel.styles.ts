@@ -1,4 +1,5 @@
-import { RADIUS, SPACING, TOOLBAR_HEIGHT } from '../../constants/spacing';
+import { createPanelStyle } from '../../constants/panelStyle';
+import { SPACING, TOOLBAR_HEIGHT } from '../../constants/spacing';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 
 export const useStyles = createThemedStyles(({ colors }) => ({
@@ -26,10 +27,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: SPACING.xl,
     marginVertical: SPACING.lg,
     padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
+    ...createPanelStyle(colors),
   },
   privacyText: { flexShrink: 1 },
 }));

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { RADIUS, SPACING } from '../../constants/spacing';
+import { createPanelStyle } from '../../constants/panelStyle';
+import { SPACING } from '../../constants/spacing';
 import { NUMERAL_STYLE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 
@@ -28,10 +29,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   list: {
     gap: SPACING.sm,
     padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
+    ...createPanelStyle(colors),
   },
   step: { flexDirection: 'row', gap: SPACING.md },
   text: { flexShrink: 1 },
